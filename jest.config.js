@@ -1,0 +1,55 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const aliases = { '^@/(.*)$': '<rootDir>/src/$1', '^@contract/(.*)$': '<rootDir>/contract/$1' };
+
+/** Packages that reach jest as ES modules and so go through Babel. */
+const appModules = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  'expo.*',
+  '@expo.*',
+  '@react-navigation',
+  'standard-navigation',
+  '@reduxjs/toolkit',
+  'react-redux',
+  'immer',
+  'nanoid',
+];
+const nodeModules = [
+  'kdbush',
+  'geokdbush',
+  'tinyqueue',
+  'flatqueue',
+  'env-paths',
+  'is-safe-filename',
+  'content-disposition',
+  'cookie',
+  'nanoid',
+];
+const allBut = (names) => `/node_modules/(?!(${names.join('|')})/)`;
+
+const inNode = (name, folders) => ({
+  displayName: name,
+  testEnvironment: 'node',
+  testMatch: folders.map((folder) => `<rootDir>/tests/${folder}/**/*.test.ts`),
+  moduleNameMapper: aliases,
+  transform: { '\\.m?[jt]s$': ['babel-jest', { caller: { name: 'metro', isServer: true } }] },
+  transformIgnorePatterns: [allBut(nodeModules)],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    inNode('node', ['unit', 'server']),
+    {
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/tests/{app,platform}/**/*.test.{ts,tsx}'],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      moduleNameMapper: aliases,
+      transformIgnorePatterns: [allBut(appModules), ...expoPreset.transformIgnorePatterns.slice(1)],
+    },
+    inNode('browser', ['browser']),
+    inNode('postgres', ['postgres']),
+  ],
+};
