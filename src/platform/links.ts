@@ -1,0 +1,29 @@
+import { isWebsite, toE164 } from '@contract/links';
+import { setStringAsync } from 'expo-clipboard';
+import { openURL } from 'expo-linking';
+
+import { asProblem, Problem } from '@/lib/problems';
+
+import { showPage } from './browser';
+
+const notOpened = (error: unknown): never => {
+  throw asProblem(error, 'link-not-opened');
+};
+
+/** Opens the dialler. Only the digits of a possible number reach it, never a code such as *#06#. */
+export async function callPhone(text: string): Promise<void> {
+  const number = toE164(text);
+  if (!number) throw new Problem('link-not-opened', 'That is not a full phone number.');
+  await openURL(`tel:${number}`).catch(notOpened);
+}
+
+export async function openWebsite(url: string): Promise<void> {
+  if (!isWebsite(url)) throw new Problem('link-not-opened', 'That is not a web address.');
+  // Android matches a scheme only in lower case.
+  await showPage(url.trim().replace(/^https?/i, (scheme) => scheme.toLowerCase())).catch(notOpened);
+}
+
+export async function copyText(text: string): Promise<void> {
+  const isCopied = await setStringAsync(text).catch(() => false);
+  if (!isCopied) throw new Problem('unexpected', 'The clipboard did not take the text.');
+}

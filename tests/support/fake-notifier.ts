@@ -1,0 +1,123 @@
+import { futureInstant, soonestFirst, tankOfAlert } from '@/platform/alert-rules';
+import type { AlertPermission, AlertText, Notifier, PendingAlert } from '@/platform/notifier-types';
+
+import { createRecorder } from './fake-recorder';
+
+type Status = AlertPermission['status'];
+
+const permissionOf = (status: Status, canAskAgain = status !== 'denied') => ({
+  status,
+  canAskAgain,
+});
+
+const fresh = () => ({
+  scheduled: new Map<string, PendingAlert>(),
+  shown: [] as (AlertText & { id: string })[],
+  permission: permissionOf('undetermined'),
+  answer: permissionOf('granted'),
+  worksWhenClosed: true,
+  listeners: new Set<(tankId: string) => void>(),
+  unheardTap: null as string | null,
+});
+
+let state = fresh();
+const { record, clear, ...recorder } = createRecorder<Exclude<keyof Notifier, 'worksWhenClosed'>>(
+  (method) => new Error(`The system refused ${method}.`),
+);
+
+function show(id: string, { title, body }: AlertText) {
+  state.scheduled.delete(id);
+  if (state.permission.status === 'granted') state.shown.push({ id, title, body });
+}
+
+function fireDue() {
+  for (const alert of soonestFirst(state.scheduled.values())) {
+    if (alert.at <= Date.now()) show(alert.id, alert);
+  }
+}
+
+export const notifier: Notifier = {
+  get worksWhenClosed() {
+    return state.worksWhenClosed;
+  },
+  async schedule(id, date, text) {
+    record('schedule', id, date, text);
+    fireDue();
+    state.scheduled.set(id, { id, at: futureInstant(date), title: text.title, body: text.body });
+  },
+  async present(id, text) {
+    record('present', id, text);
+    fireDue();
+    show(id, text);
+  },
+  async cancel(id) {
+    record('cancel', id);
+    fireDue();
+    state.scheduled.delete(id);
+  },
+  async cancelAll(tankId) {
+    record('cancelAll', tankId);
+    fireDue();
+    for (const id of state.scheduled.keys()) {
+      if (tankOfAlert(id) === tankId) state.scheduled.delete(id);
+    }
+  },
+  async pending() {
+    record('pending');
+    return fakeNotifier.scheduled();
+  },
+  async permission() {
+    record('permission');
+    return { ...state.permission };
+  },
+  async requestPermission() {
+    record('requestPermission');
+    const { status, canAskAgain } = state.permission;
+    if (status !== 'granted' && canAskAgain) state.permission = state.answer;
+    return { ...state.permission };
+  },
+  async openSystemSettings() {
+    record('openSystemSettings');
+  },
+  onOpen(listener) {
+    record('onOpen');
+    const { listeners, unheardTap } = state;
+    listeners.add(listener);
+    state.unheardTap = null;
+    if (unheardTap) listener(tankOfAlert(unheardTap));
+    return () => void listeners.delete(listener);
+  },
+};
+
+/** Plays the phone and its owner. After `reset`, permission is undetermined and will be granted. */
+export const fakeNotifier = {
+  ...recorder,
+  reset() {
+    state = fresh();
+    clear();
+  },
+  setPermission(status: Status, canAskAgain?: boolean) {
+    state.permission = permissionOf(status, canAskAgain);
+  },
+  willAnswer(status: Exclude<Status, 'undetermined'>, canAskAgain?: boolean) {
+    state.answer = permissionOf(status, canAskAgain);
+  },
+  setWorksWhenClosed(worksWhenClosed: boolean) {
+    state.worksWhenClosed = worksWhenClosed;
+  },
+  /** Alerts still to fire, soonest first. */
+  scheduled() {
+    fireDue();
+    return soonestFirst(state.scheduled.values());
+  },
+  /** Alerts that the user has seen: presented, or due by the clock, with permission granted. */
+  shown() {
+    fireDue();
+    return [...state.shown];
+  },
+  /** With nobody listening, the tap waits as one that starts the app does. */
+  tap(id: string) {
+    if (state.listeners.size === 0) state.unheardTap = id;
+    state.listeners.forEach((listener) => listener(tankOfAlert(id)));
+  },
+};
