@@ -1,0 +1,53 @@
+export type System = 'ios' | 'android';
+
+/** Jest resolves files as iOS does, so Android's own halves of these are put in by name. */
+const ANDROID_HALVES = [
+  'expo-notifications/build/setNotificationChannelAsync',
+  'expo-notifications/build/getNotificationChannelAsync',
+];
+
+/**
+ * Launches afresh on a system whose native modules are the given stand-ins (null for a missing one),
+ * so that each library's own JavaScript runs between the adapter and the stand-in.
+ */
+export function launchOn(
+  system: System,
+  natives: Record<string, object | null>,
+  { isExpoGo = false } = {},
+) {
+  jest.resetModules();
+  const core = jest.requireMock('expo-modules-core');
+  const usual = core.requireOptionalNativeModule;
+  const modules: Record<string, object | null> = { ExpoGo: isExpoGo ? {} : null, ...natives };
+  core.requireOptionalNativeModule = (name: string) =>
+    name in modules ? modules[name] : usual(name);
+  core.requireNativeModule = (name: string) => {
+    const found = core.requireOptionalNativeModule(name);
+    if (!found) throw new Error(`Cannot find native module '${name}'`);
+    return found;
+  };
+
+  const select = (choices: Record<string, unknown>) =>
+    choices[[system, 'native', 'default'].find((key) => key in choices) ?? ''];
+  for (const platform of [core.Platform, jest.requireActual('react-native').Platform]) {
+    Object.assign(platform, { OS: system, select });
+  }
+  for (const path of ANDROID_HALVES) {
+    jest.doMock(path, () => jest.requireActual(system === 'android' ? `${path}.android.js` : path));
+  }
+}
+
+/** A native module that can also send events. */
+export function emitting<Members extends object>(members: Members) {
+  const { NativeModule } = jest.requireMock('expo-modules-core');
+  // The name tells the libraries that the module is its own event emitter.
+  return Object.assign(
+    new NativeModule(),
+    { __expo_module_name__: 'StandIn' },
+    members,
+  ) as Members & {
+    emit(event: string, body: unknown): void;
+  };
+}
+
+export const codedError = (code: string) => Object.assign(new Error(code), { code });
