@@ -1,0 +1,98 @@
+// Runs the app's forecast on a file of cases. Usage: npm run -s forecast -- FILE
+// docs/forecast.md gives the format.
+import { readFileSync } from 'node:fs';
+
+import { dateOfDay, type Day } from '@contract/days';
+import { weatherReplySchema } from '@contract/weather';
+import { DateTime, IANAZone } from 'luxon';
+import { z } from 'zod';
+
+import { localDay } from '@/lib/local-time';
+import { forecastTank } from '@/tank/forecast';
+import { buildLedger } from '@/tank/ledger';
+import { hasNormals } from '@/tank/normals';
+import { tankSchema } from '@/tank/records';
+import { EMPTY_WEATHER_CACHE, mergeWeather } from '@/tank/weather-cache';
+
+const timeSchema = z.union([z.iso.datetime({ offset: true, local: true }), z.iso.date()]);
+
+const caseSchema = z.object({
+  id: z.union([z.string(), z.number()]),
+  now: timeSchema,
+  timeZone: z.string().refine(IANAZone.isValidZone, 'Not a time zone.'),
+  tank: tankSchema.pick({ fuel: true, capacityGal: true, usableFraction: true }).extend({
+    zip: tankSchema.shape.zip.refine(hasNormals, 'No weather normals for this ZIP.'),
+    alertPct: z.number().min(0).max(100),
+  }),
+  readings: z.array(z.object({ takenAt: timeSchema, gallons: z.number().nonnegative() })),
+  deliveries: z.array(
+    z.object({
+      date: timeSchema,
+      gallons: z.number().nonnegative(),
+      filledFull: z.boolean().default(false),
+      levelAfterGal: z.number().nonnegative().nullable().default(null),
+    }),
+  ),
+  weather: weatherReplySchema,
+});
+
+const showDay = (day: Day | null) => (day === null ? null : dateOfDay(day));
+
+function answer(input: z.infer<typeof caseSchema>) {
+  const zone = IANAZone.create(input.timeZone);
+  const instant = (time: string) =>
+    DateTime.fromISO(time.includes('T') ? time : `${time}T12:00`, { zone }).toMillis();
+  const now = instant(input.now);
+  const entry = (seq: number) => ({ id: String(seq), tankId: 'tank', seq });
+
+  const ledger = buildLedger({
+    tank: { ...input.tank, id: 'tank', name: '', createdAt: 0, leadDays: 3, fullConfirmed: true },
+    readings: input.readings.map(({ takenAt, gallons }, i) => ({
+      ...entry(i),
+      takenAt: instant(takenAt),
+      gallons,
+      inputMode: 'gal',
+    })),
+    deliveries: input.deliveries.map((delivery, i) => ({
+      ...entry(input.readings.length + i),
+      ...delivery,
+      date: instant(delivery.date),
+      pricePerGal: null,
+      ticketPrice: null,
+      ticketTotalCents: null,
+      supplierId: null,
+      supplierName: '',
+      shared: 'no',
+      imported: true,
+    })),
+    omissions: [],
+  });
+  const cache = mergeWeather(EMPTY_WEATHER_CACHE, input.weather, localDay(now, zone));
+  const forecast = forecastTank(ledger, { cache, lastFetchFailed: false }, { now, zone });
+  return {
+    id: input.id,
+    thresholdDate: showDay(forecast.thresholdDate),
+    cautiousDate: showDay(forecast.cautiousDate),
+    levelGal: forecast.levelGal,
+    confidence: forecast.confidence,
+  };
+}
+
+const file = process.argv[2];
+if (!file) {
+  console.error('Usage: npm run -s forecast -- FILE');
+  process.exit(2);
+}
+
+readFileSync(file, 'utf8')
+  .split('\n')
+  .forEach((line, index) => {
+    if (line.trim() === '') return;
+    try {
+      console.log(JSON.stringify(answer(caseSchema.parse(JSON.parse(line)))));
+    } catch (error) {
+      const cause = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
+      console.error(`Line ${index + 1}: ${cause}`);
+      process.exitCode = 1;
+    }
+  });

@@ -1,0 +1,156 @@
+import { MS_PER_DAY, type Day } from '@contract/days';
+import { z } from 'zod';
+
+import { instantOn, localDay, type Moment } from '@/lib/local-time';
+
+import { wordAlert, type AlertKind } from './alert-wording';
+import { OLD_LEVEL_DAYS } from './forecast';
+import type { Forecast } from './forecast-types';
+import { instantSchema, type Tank } from './records';
+
+const MORNING_HOUR = 8;
+const WARNING_DAYS = 7;
+/** iOS keeps 64 pending notifications. */
+const MOST_PENDING = 60;
+/** An alert is not scheduled again this soon after it was given, unless the tank has recovered. */
+const QUIET_MS = 7 * MS_PER_DAY;
+/** New weather alone moves an estimate by less than this share of capacity, or two days' burn. */
+const WOBBLE_SHARE = 0.05;
+const WOBBLE_DAYS = 2;
+
+/** What a tank's alerts have done so far. Store it across restarts. */
+export const alertMemorySchema = z.object({
+  /**
+   * When each of the two alerts fires or fired for the crossing at hand. A time that has passed
+   * means that the user has had it.
+   */
+  warningAt: instantSchema.nullable(),
+  thresholdAt: instantSchema.nullable(),
+  /** The entries and threshold of the last plan, which tell a user's change from new weather. */
+  evidence: z.string(),
+});
+export type AlertMemory = z.infer<typeof alertMemorySchema>;
+
+export const EMPTY_ALERT_MEMORY: AlertMemory = { warningAt: null, thresholdAt: null, evidence: '' };
+
+export type AlertExtras = { orderBy: boolean; nearlyEmpty: boolean; checkGauge: boolean };
+
+export type PlannedAlert = {
+  /** `TANK_ID:KIND` */
+  id: string;
+  tankId: string;
+  kind: AlertKind;
+  /** The instant at which it fires. */
+  at: number;
+  title: string;
+  body: string;
+};
+
+export type AlertPlan = {
+  /** Every notification that should be pending for the tank, soonest first; all in the future. */
+  scheduled: PlannedAlert[];
+  /** To give now: at most one. */
+  immediate: PlannedAlert[];
+  /** To store once the plan is carried out. It is the same object if nothing changed. */
+  memory: AlertMemory;
+};
+
+type AlertRequest = {
+  tank: Tank;
+  forecast: Forecast;
+  memory: AlertMemory;
+  /** All off unless given. */
+  extras?: Partial<AlertExtras>;
+  moment: Moment;
+};
+
+const evidenceOf = ({ lastKnown, thresholdGal }: Forecast) =>
+  [lastKnown?.at, lastKnown?.gallons, lastKnown?.deliveredSinceGal, thresholdGal].join();
+
+/** When the two alerts were given for the crossing at hand; null for one that is still owed. */
+function alreadyGiven({ tank, forecast, memory, moment }: AlertRequest) {
+  const passed = (at: number | null) => (at !== null && at <= moment.now ? at : null);
+  const given = { warning: passed(memory.warningAt), threshold: passed(memory.thresholdAt) };
+  const { levelGal, thresholdGal, thresholdDate, today, dailyBurnGal } = forecast;
+  if (levelGal === null) return { warning: null, threshold: null };
+  if (given.threshold === null || forecast.isBelowThreshold || thresholdDate === today) {
+    return given;
+  }
+
+  const wobble = Math.max(WOBBLE_SHARE * tank.capacityGal, WOBBLE_DAYS * (dailyBurnGal ?? 0));
+  if (levelGal > thresholdGal + wobble) return { warning: null, threshold: null };
+  return evidenceOf(forecast) === memory.evidence ? given : { ...given, threshold: null };
+}
+
+/** The next day for a look at the gauge: every 30 days from the last known level. */
+function gaugeCheckDay({ tank, forecast, moment: { now, zone } }: AlertRequest): Day {
+  const since = localDay(forecast.lastKnown?.at ?? tank.createdAt, zone);
+  const rounds = Math.max(1, Math.ceil((forecast.today - since) / OLD_LEVEL_DAYS));
+  const day = since + rounds * OLD_LEVEL_DAYS;
+  return instantOn(day, MORNING_HOUR, zone) > now ? day : day + OLD_LEVEL_DAYS;
+}
+
+/** Says which alerts a tank should have. Planning again with the memory it returns adds nothing. */
+export function planAlerts(request: AlertRequest): AlertPlan {
+  const { tank, forecast, memory, extras = {}, moment } = request;
+  const { thresholdDate, today } = forecast;
+  const scheduled: PlannedAlert[] = [];
+  const immediate: PlannedAlert[] = [];
+
+  const alert = (kind: AlertKind, day: Day, at: number): PlannedAlert => ({
+    id: `${tank.id}:${kind}`,
+    tankId: tank.id,
+    kind,
+    at,
+    ...wordAlert(kind, tank, forecast, day),
+  });
+  const giveNow = (kind: AlertKind) => {
+    immediate.push(alert(kind, today, moment.now));
+    return moment.now;
+  };
+  /** The instant for which it was scheduled; null if that has passed or would repeat `givenAt`. */
+  const schedule = (kind: AlertKind, day: Day | null, givenAt: number | null = null) => {
+    if (day === null) return null;
+    const at = instantOn(day, MORNING_HOUR, moment.zone);
+    if (at <= moment.now || (givenAt !== null && at < givenAt + QUIET_MS)) return null;
+    scheduled.push(alert(kind, day, at));
+    return at;
+  };
+
+  let { warning, threshold } = alreadyGiven(request);
+  if (forecast.isBelowThreshold) {
+    threshold ??= giveNow('below-threshold');
+    warning ??= threshold;
+  } else if (thresholdDate !== null) {
+    threshold = schedule('threshold', thresholdDate, threshold) ?? threshold;
+    warning = schedule('early-warning', thresholdDate - WARNING_DAYS, warning) ?? warning;
+    if (thresholdDate === today) {
+      threshold ??= giveNow('threshold');
+      warning ??= moment.now;
+    }
+    warning ??= giveNow('early-warning');
+  }
+
+  // An extra that would fire together with another alert adds only noise.
+  const scheduleExtra = (kind: AlertKind, day: Day | null) => {
+    if (!scheduled.some(({ at }) => localDay(at, moment.zone) === day)) schedule(kind, day);
+  };
+  if (extras.nearlyEmpty) scheduleExtra('nearly-empty', forecast.nearlyEmptyDate);
+  if (extras.orderBy && !forecast.isBelowThreshold) scheduleExtra('order-by', forecast.orderBy);
+  if (extras.checkGauge) schedule('check-gauge', gaugeCheckDay(request));
+
+  const evidence = evidenceOf(forecast);
+  const isSame =
+    warning === memory.warningAt &&
+    threshold === memory.thresholdAt &&
+    evidence === memory.evidence;
+  return {
+    scheduled: soonestAlerts(scheduled),
+    immediate,
+    memory: isSame ? memory : { warningAt: warning, thresholdAt: threshold, evidence },
+  };
+}
+
+/** Of all tanks' scheduled alerts, the soonest that the phone has room for, in order. */
+export const soonestAlerts = (alerts: readonly PlannedAlert[]): PlannedAlert[] =>
+  [...alerts].sort((a, b) => a.at - b.at).slice(0, MOST_PENDING);

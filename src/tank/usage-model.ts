@@ -1,0 +1,140 @@
+import { MS_PER_DAY } from '@contract/days';
+
+import { judge, setAsideOdd, WARM_HDD_PER_DAY, type Anomaly } from './anomalies';
+import { burnOver, type Rates } from './burn';
+import type { DegreeDays } from './degree-days';
+import { ratesFromPace } from './delivery-pace';
+import { fixedBaseGalPerDay, typicalKFactor } from './fuels';
+import { fitBoth, fitPerHdd, sumSamples, type Sums } from './least-squares';
+import type { Ledger } from './ledger';
+import { poolSpans, SHORTEST_DAYS, type Measured, type Sample } from './samples';
+import { firstPassing } from './search';
+
+const WINDOW_MS = 365 * MS_PER_DAY;
+/** Cold weather inside a mostly warm log shows K once it adds up to about a winter week. */
+const ENOUGH_COLD_HDD = 200;
+/** One step of an eighths gauge within this many days may be the needle passing a mark. */
+const ONE_STEP_DAYS = 4;
+
+/** The cautious margin on burn: a part for the weather, and a part for the model's error. */
+const WEATHER_MARGIN = 0.1;
+const ERROR_MULTIPLE = 1.5;
+/** The error assumed of a home with no record, which counts as this many samples of its own. */
+const ASSUMED_ERROR = 0.2;
+const ASSUMED_SAMPLES = 2;
+/** The margin when K is not the home's own. */
+const GUESS_MARGIN = 0.5;
+
+/**
+ * Where K comes from.
+ * - `fitted`: the use measured between known levels.
+ * - `delivery-pace`: the size and spacing of deliveries, while measured use says too little.
+ * - `typical`: a typical home, while there is neither.
+ */
+export type Basis = 'fitted' | 'delivery-pace' | 'typical';
+
+export type UsageModel = {
+  rates: Rates;
+  basis: Basis;
+  noColdWeatherSeen: boolean;
+  /** No span ended in the last 365 days, so older ones were used. */
+  isOld: boolean;
+  /** Every interval of the fit's window, with those that are left out. */
+  window: Measured[];
+  /** How many of them are not left out. */
+  intervalCount: number;
+  anomalies: Anomaly[];
+  fitError: number | null;
+  /** The share by which burn may run above `rates` if it turns cold or use runs high. */
+  margin: number;
+};
+
+function fitWindow({ intervals }: Ledger, weather: DegreeDays, now: number) {
+  let last = intervals.length - 1;
+  while (last >= 0 && intervals[last]!.leftOut !== null) last--;
+  const newest = intervals[last]?.to ?? now;
+  const isOld = newest < now - WINDOW_MS;
+  const since = (isOld ? newest : now) - WINDOW_MS;
+  const first = firstPassing(0, intervals.length, (i) => intervals[i]!.to >= since);
+  const window = intervals.slice(first).map((span): Measured => {
+    const { days, hdd } = weather.during(span.from, span.to);
+    return { span, days, hdd };
+  });
+  return { window, isOld };
+}
+
+function sawCold(samples: Sample[], sums: Sums): boolean {
+  if (sums.hdd >= WARM_HDD_PER_DAY * sums.days) return true;
+  const cold = samples.filter(({ days, hdd }) => hdd >= WARM_HDD_PER_DAY * days);
+  return cold.reduce((sum, { hdd }) => sum + hdd, 0) >= ENOUGH_COLD_HDD;
+}
+
+/** The sum of absolute residuals over the gallons used. */
+function errorOf<Row extends Measured | Sample>(
+  rates: Rates,
+  rows: Row[],
+  gallonsOf: (row: Row) => number,
+): number {
+  let missed = 0;
+  let used = 0;
+  for (const row of rows) {
+    missed += Math.abs(gallonsOf(row) - burnOver(rates, row));
+    used += gallonsOf(row);
+  }
+  return missed / used;
+}
+
+function marginOf(rates: Rates, samples: Sample[]): number {
+  // A fit follows its first samples exactly, so they say nothing of its error.
+  const tested = Math.max(0, samples.length - 2);
+  const own = errorOf(rates, samples, (sample) => sample.gallons);
+  const error = (tested * own + ASSUMED_SAMPLES * ASSUMED_ERROR) / (tested + ASSUMED_SAMPLES);
+  return Math.min(GUESS_MARGIN, WEATHER_MARGIN + ERROR_MULTIPLE * error);
+}
+
+/** The best rates that a ledger supports. There always are some, if only a typical home's. */
+export function fitUsage(ledger: Ledger, weather: DegreeDays, now: number): UsageModel {
+  const { tank } = ledger;
+  const fixedBase = fixedBaseGalPerDay(tank.fuel);
+  const { window, isOld } = fitWindow(ledger, weather, now);
+  const usable = window.filter(({ span }) => span.leftOut === null);
+  const samples = poolSpans(usable, tank);
+  const { kept, anomalies } = setAsideOdd(samples, tank);
+  const sums = sumSamples(kept);
+  const common = { isOld, window, intervalCount: usable.length };
+
+  const isTooSoon =
+    sums.days < SHORTEST_DAYS ||
+    (sums.days < ONE_STEP_DAYS && kept.some(({ gallons, slackGal }) => gallons <= slackGal));
+  const noColdWeatherSeen = sums.days > 0 && !sawCold(kept, sums);
+
+  if (!isTooSoon && !noColdWeatherSeen && sums.gallons > 0) {
+    const rates = usable.length < 3 ? fitPerHdd(sums, fixedBase) : fitBoth(sums, fixedBase);
+    return {
+      ...common,
+      rates,
+      basis: 'fitted',
+      noColdWeatherSeen,
+      anomalies,
+      fitError: errorOf(rates, usable, ({ span }) => span.usedGal),
+      margin: marginOf(rates, samples),
+    };
+  }
+
+  const pace = ratesFromPace(ledger, weather, now);
+  const perHdd = pace?.perHdd ?? 1 / typicalKFactor(tank.fuel);
+  const rest = isTooSoon ? 0 : (sums.gallons - perHdd * sums.hdd) / sums.days;
+  const rates = { perDay: Math.max(fixedBase, rest), perHdd };
+  const stuck = kept.flatMap((sample) =>
+    sample.gallons === 0 ? (judge(sample, rates, tank)?.anomaly ?? []) : [],
+  );
+  return {
+    ...common,
+    rates,
+    basis: pace ? 'delivery-pace' : 'typical',
+    noColdWeatherSeen: noColdWeatherSeen && !pace,
+    anomalies: [...anomalies, ...stuck],
+    fitError: null,
+    margin: GUESS_MARGIN,
+  };
+}
