@@ -1,0 +1,72 @@
+import cors from '@fastify/cors';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+  type FastifyPluginAsyncZod,
+} from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+import { SHARE_ID_HEADER } from '../../contract/shares';
+import { ShareWriter } from '../community/share-store';
+import type { Database } from '../db/tables';
+import type { Snapshots } from '../snapshot';
+import { calls } from './calls';
+import { errorSchema, refuse } from './errors';
+import { readLimit, type Limits } from './rate-limits';
+
+type Options = { db: Database; snapshots: Snapshots; limits: Limits };
+
+/** Everything under /api. */
+export const api: FastifyPluginAsyncZod<Options> = async (routes, { db, snapshots, limits }) => {
+  routes.setValidatorCompiler(validatorCompiler);
+  routes.setSerializerCompiler(serializerCompiler);
+  routes.removeContentTypeParser('text/plain');
+
+  // The data is public and no call takes a cookie, so a web build on any origin may call.
+  await routes.register(cors, {
+    allowedHeaders: ['Content-Type', 'If-None-Match', SHARE_ID_HEADER],
+    exposedHeaders: ['ETag', 'Retry-After'],
+    maxAge: 86_400,
+  });
+  await routes.register(rateLimit, readLimit(limits));
+  await routes.register(swagger, {
+    openapi: { info: { title: 'Heating Oil Tank Tracker', version: '1' } },
+    transform: jsonSchemaTransform,
+  });
+  await routes.register(calls, { snapshots, limits, shareWriter: await ShareWriter.open(db) });
+
+  routes.get(
+    '/health',
+    {
+      config: { rateLimit: false },
+      schema: {
+        summary: 'Whether the database answered within the last second',
+        response: {
+          200: z.object({ status: z.literal('ok'), sample: z.boolean() }),
+          503: errorSchema,
+        },
+      },
+    },
+    async (_request, reply) => {
+      try {
+        return { status: 'ok' as const, sample: (await snapshots.current()).isSample };
+      } catch {
+        return refuse(reply, 503, 'The database does not answer.');
+      }
+    },
+  );
+  routes.get('/openapi.json', { schema: { hide: true } }, () => routes.swagger());
+
+  // A route, since the web build's wildcard would otherwise take these paths.
+  for (const path of ['/', '/*']) {
+    routes.route({
+      method: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      url: path,
+      schema: { hide: true },
+      handler: (_request, reply) => refuse(reply, 404, 'There is no such call.'),
+    });
+  }
+};

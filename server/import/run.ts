@@ -1,0 +1,52 @@
+import { sql } from 'kysely';
+
+import { calendarAt, dayIn } from '../calendar';
+import type { Database, ImportKind } from '../db/tables';
+import type { Job } from './job';
+import { readPrices } from './prices';
+import { Report } from './report';
+import { readSuppliers } from './suppliers';
+import { readWeather } from './weather';
+
+const READERS = { suppliers: readSuppliers, prices: readPrices, weather: readWeather };
+
+export type ImportOptions = Pick<Job, 'dateOrder' | 'stationsFile'> & {
+  dryRun?: boolean;
+  now?: number;
+  showProgress?: (line: string) => void;
+};
+
+/**
+ * Checks all the files, and only then writes them, in one transaction.
+ * Returns the summary, or throws ImportRefused.
+ */
+export async function runImport(
+  db: Database,
+  kind: ImportKind,
+  files: string[],
+  { dryRun = false, now = Date.now(), showProgress = () => {}, ...options }: ImportOptions = {},
+): Promise<string> {
+  const calendar = calendarAt(now);
+  // On a machine set to UTC, the operator's scripts date the US evening as the next day.
+  const lastDay = Math.max(calendar.latest, dayIn('system', now));
+  const report = new Report(showProgress);
+  const change = await READERS[kind]({ ...options, db, files, calendar, lastDay, report });
+  report.stopIfProblems();
+
+  if (!dryRun) {
+    const imported_at = new Date(now).toISOString();
+    await db.transaction().execute(async (transaction) => {
+      // First, because this row's lock makes imports of one kind take turns.
+      await transaction
+        .insertInto('imports')
+        .values({ kind, revision: 1, imported_at })
+        .onConflict((conflict) =>
+          conflict.column('kind').doUpdateSet({ imported_at, revision: sql`imports.revision + 1` }),
+        )
+        .execute();
+      await change.write(transaction);
+    });
+  }
+  const headline = dryRun ? `Would import ${change.summary}.` : `Imported ${change.summary}.`;
+  return [headline, ...report.details()].join('\n  ');
+}

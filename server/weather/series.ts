@@ -1,0 +1,80 @@
+import type { Day } from '../../contract/days';
+import { LONG_WINDOW_DAYS } from '../../contract/weather';
+import type { Calendar } from '../calendar';
+import type { WeatherRow } from '../db/tables';
+
+const MISSING = -32768;
+
+/** Forecasts are kept further ahead than they are served, in case an import is missed. */
+const DAYS_KEPT_AHEAD = 16;
+
+export type Span = { first: Day; last: Day };
+
+/** The days that any call can ask for. Nothing outside them is stored. */
+export const keptSpan = ({ earliest, latest }: Calendar): Span => ({
+  first: earliest - LONG_WINDOW_DAYS,
+  last: latest + DAYS_KEPT_AHEAD,
+});
+
+type Packed = Pick<WeatherRow, 'first_day' | 'last_day' | 'temps'>;
+
+/**
+ * A value for each day of a span, in tenths of a degree, as 16-bit little-endian integers.
+ * Two years take 1.5 KB, so the whole country fits in memory and imports hold their lock briefly.
+ */
+export class Series {
+  private constructor(
+    private readonly first: Day,
+    private readonly bytes: Buffer,
+  ) {}
+
+  static empty({ first, last }: Span): Series {
+    const blank = Buffer.alloc(2);
+    blank.writeInt16LE(MISSING);
+    return new Series(first, Buffer.alloc(2 * (last - first + 1), blank));
+  }
+
+  static unpack({ first_day, temps }: Packed): Series {
+    return new Series(first_day, temps);
+  }
+
+  get(day: Day): number | undefined {
+    const offset = 2 * (day - this.first);
+    if (offset < 0 || offset >= this.bytes.length) return undefined;
+    const tenths = this.bytes.readInt16LE(offset);
+    return tenths === MISSING ? undefined : tenths;
+  }
+
+  set(day: Day, tenths: number): void {
+    this.bytes.writeInt16LE(tenths, 2 * (day - this.first));
+  }
+
+  /** The days that have a value, in order. */
+  days(): Day[] {
+    const days = [];
+    for (let day = this.first; day < this.first + this.bytes.length / 2; day++) {
+      if (this.get(day) !== undefined) days.push(day);
+    }
+    return days;
+  }
+
+  /** Takes from another series the days that this one lacks. */
+  fillFrom(other: Series): void {
+    for (let day = this.first; day < this.first + this.bytes.length / 2; day++) {
+      const tenths = this.get(day) ?? other.get(day);
+      if (tenths !== undefined) this.set(day, tenths);
+    }
+  }
+
+  /** Without the empty days at either end. */
+  pack(): Packed {
+    const days = this.days();
+    const [first_day = this.first] = days;
+    const last_day = days.at(-1) ?? first_day;
+    const temps = this.bytes.subarray(
+      2 * (first_day - this.first),
+      2 * (last_day - this.first + 1),
+    );
+    return { first_day, last_day, temps };
+  }
+}
