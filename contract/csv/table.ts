@@ -9,6 +9,8 @@ export type Table = {
   headers: string[];
   keys: string[];
   headerLine: number;
+  /** The rows above the header, such as a title. */
+  preamble: CsvRow[];
   /** The rows under the header, without repeats of it. A row may be shorter or longer than it. */
   rows: CsvRow[];
 };
@@ -116,20 +118,25 @@ export function readTable(source: string, rule: HeaderRule, maxRows = Infinity):
   if (!header) return noHeader(rule);
 
   const { cells: headers, line: headerLine, delimiter } = header;
+  // A caller that finds no names may take a row of data as the header, and its twins must stay.
+  const hasNames = !headers.some((name) => /^[\d.,]+$/.test(name));
+  const isRepeat = ({ cells }: CsvRow) =>
+    hasNames && headers.every((name, index) => name === (cells[index] ?? ''));
+  const preamble: CsvRow[] = [];
   const rows: CsvRow[] = [];
   let failed: TableFailure | undefined;
   eachRow(text, delimiter, (row, badQuotes) => {
     if (badQuotes) {
       failed = failure('quotes', `Line ${row.line} has a quotation mark (") that is not closed.`);
-    } else if (row.line > headerLine && headers.some((name, i) => name !== (row.cells[i] ?? ''))) {
-      if (rows.push(row) > maxRows) {
-        failed = failure('too-many-rows', `The file has more than ${maxRows} rows.`);
-      }
+    } else if (row.line < headerLine) {
+      preamble.push(row);
+    } else if (row.line > headerLine && !isRepeat(row) && rows.push(row) > maxRows) {
+      failed = failure('too-many-rows', `The file has more than ${maxRows} rows.`);
     }
     return !failed;
   });
   const keys = headers.map(headerKey);
-  return failed ?? { ok: true, table: { delimiter, headers, keys, headerLine, rows } };
+  return failed ?? { ok: true, table: { delimiter, headers, keys, headerLine, preamble, rows } };
 }
 
 /** A column's cell in every row: empty where the row is short or `index` is -1. */
