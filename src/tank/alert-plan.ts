@@ -12,26 +12,36 @@ const MORNING_HOUR = 8;
 const WARNING_DAYS = 7;
 /** iOS keeps 64 pending notifications. */
 const MOST_PENDING = 60;
-/** An alert is not scheduled again this soon after it was given, unless the tank has recovered. */
+/** New weather alone does not schedule an alert again this soon after it was given. */
 const QUIET_MS = 7 * MS_PER_DAY;
 /** New weather alone moves an estimate by less than this share of capacity, or two days' burn. */
 const WOBBLE_SHARE = 0.05;
 const WOBBLE_DAYS = 2;
 
+const timeSchema = instantSchema.nullable();
+
 /** What a tank's alerts have done so far. Store it across restarts. */
 export const alertMemorySchema = z.object({
-  /**
-   * When each of the two alerts fires or fired for the crossing at hand. A time that has passed
-   * means that the user has had it.
-   */
-  warningAt: instantSchema.nullable(),
-  thresholdAt: instantSchema.nullable(),
+  /** When each alert fires or last fired. A time that has passed means that the user has had it. */
+  warningAt: timeSchema,
+  thresholdAt: timeSchema,
+  orderByAt: timeSchema,
+  nearlyEmptyAt: timeSchema,
+  /** When the user was told of the crossing at hand; null once the tank has recovered. */
+  crossingToldAt: timeSchema,
   /** The entries and threshold of the last plan, which tell a user's change from new weather. */
   evidence: z.string(),
 });
 export type AlertMemory = z.infer<typeof alertMemorySchema>;
 
-export const EMPTY_ALERT_MEMORY: AlertMemory = { warningAt: null, thresholdAt: null, evidence: '' };
+export const EMPTY_ALERT_MEMORY: AlertMemory = {
+  warningAt: null,
+  thresholdAt: null,
+  orderByAt: null,
+  nearlyEmptyAt: null,
+  crossingToldAt: null,
+  evidence: '',
+};
 
 export type AlertExtras = { orderBy: boolean; nearlyEmpty: boolean; checkGauge: boolean };
 
@@ -67,19 +77,26 @@ type AlertRequest = {
 const evidenceOf = ({ lastKnown, thresholdGal }: Forecast) =>
   [lastKnown?.at, lastKnown?.gallons, lastKnown?.deliveredSinceGal, thresholdGal].join();
 
-/** When the two alerts were given for the crossing at hand; null for one that is still owed. */
-function alreadyGiven({ tank, forecast, memory, moment }: AlertRequest) {
-  const passed = (at: number | null) => (at !== null && at <= moment.now ? at : null);
-  const given = { warning: passed(memory.warningAt), threshold: passed(memory.thresholdAt) };
+/** The memory with only what the user has had for the crossing at hand. */
+function alreadyGiven({ tank, forecast, memory, moment }: AlertRequest): AlertMemory {
   const { levelGal, thresholdGal, thresholdDate, today, dailyBurnGal } = forecast;
-  if (levelGal === null) return { warning: null, threshold: null };
-  if (given.threshold === null || forecast.isBelowThreshold || thresholdDate === today) {
-    return given;
-  }
+  const fresh = { ...EMPTY_ALERT_MEMORY, evidence: evidenceOf(forecast) };
+  if (levelGal === null) return fresh;
+
+  const passed = (at: number | null) => (at !== null && at <= moment.now ? at : null);
+  const given = {
+    ...fresh,
+    warningAt: passed(memory.warningAt),
+    orderByAt: passed(memory.orderByAt),
+    nearlyEmptyAt: passed(memory.nearlyEmptyAt),
+    crossingToldAt: passed(memory.thresholdAt) ?? memory.crossingToldAt,
+  };
+  const isLow = forecast.isBelowThreshold || thresholdDate === today;
+  if (given.crossingToldAt === null || isLow) return given;
 
   const wobble = Math.max(WOBBLE_SHARE * tank.capacityGal, WOBBLE_DAYS * (dailyBurnGal ?? 0));
-  if (levelGal > thresholdGal + wobble) return { warning: null, threshold: null };
-  return evidenceOf(forecast) === memory.evidence ? given : { ...given, threshold: null };
+  if (levelGal > thresholdGal + wobble) return fresh;
+  return given.evidence === memory.evidence ? given : { ...given, crossingToldAt: null };
 }
 
 /** The next day for a look at the gauge: every 30 days from the last known level. */
@@ -108,47 +125,51 @@ export function planAlerts(request: AlertRequest): AlertPlan {
     immediate.push(alert(kind, today, moment.now));
     return moment.now;
   };
+
+  const next = alreadyGiven(request);
+  const hasNewEntries = next.evidence !== memory.evidence;
+
   /** The instant for which it was scheduled; null if that has passed or would repeat `givenAt`. */
   const schedule = (kind: AlertKind, day: Day | null, givenAt: number | null = null) => {
     if (day === null) return null;
     const at = instantOn(day, MORNING_HOUR, moment.zone);
-    if (at <= moment.now || (givenAt !== null && at < givenAt + QUIET_MS)) return null;
+    const isRepeat = givenAt !== null && at < givenAt + QUIET_MS && !(hasNewEntries && day > today);
+    if (at <= moment.now || isRepeat) return null;
     scheduled.push(alert(kind, day, at));
     return at;
   };
 
-  let { warning, threshold } = alreadyGiven(request);
   if (forecast.isBelowThreshold) {
-    threshold ??= giveNow('below-threshold');
-    warning ??= threshold;
+    next.crossingToldAt ??= giveNow('below-threshold');
   } else if (thresholdDate !== null) {
-    threshold = schedule('threshold', thresholdDate, threshold) ?? threshold;
-    warning = schedule('early-warning', thresholdDate - WARNING_DAYS, warning) ?? warning;
-    if (thresholdDate === today) {
-      threshold ??= giveNow('threshold');
-      warning ??= moment.now;
-    }
-    warning ??= giveNow('early-warning');
+    next.thresholdAt = schedule('threshold', thresholdDate, next.crossingToldAt);
+    next.warningAt =
+      schedule('early-warning', thresholdDate - WARNING_DAYS, next.warningAt) ?? next.warningAt;
+    if (thresholdDate > today) next.warningAt ??= giveNow('early-warning');
+    else if (next.thresholdAt === null) next.crossingToldAt ??= giveNow('threshold');
   }
+  // Word of the crossing itself makes its early warning needless.
+  next.warningAt ??= next.crossingToldAt;
 
   // An extra that would fire together with another alert adds only noise.
-  const scheduleExtra = (kind: AlertKind, day: Day | null) => {
-    if (!scheduled.some(({ at }) => localDay(at, moment.zone) === day)) schedule(kind, day);
-  };
-  if (extras.nearlyEmpty) scheduleExtra('nearly-empty', forecast.nearlyEmptyDate);
-  if (extras.orderBy && !forecast.isBelowThreshold) scheduleExtra('order-by', forecast.orderBy);
+  const scheduleExtra = (kind: AlertKind, day: Day | null, givenAt: number | null) =>
+    scheduled.some(({ at }) => localDay(at, moment.zone) === day)
+      ? givenAt
+      : (schedule(kind, day, givenAt) ?? givenAt);
+  if (extras.nearlyEmpty) {
+    next.nearlyEmptyAt = scheduleExtra(
+      'nearly-empty',
+      forecast.nearlyEmptyDate,
+      next.nearlyEmptyAt,
+    );
+  }
+  if (extras.orderBy && !forecast.isBelowThreshold) {
+    next.orderByAt = scheduleExtra('order-by', forecast.orderBy, next.orderByAt);
+  }
   if (extras.checkGauge) schedule('check-gauge', gaugeCheckDay(request));
 
-  const evidence = evidenceOf(forecast);
-  const isSame =
-    warning === memory.warningAt &&
-    threshold === memory.thresholdAt &&
-    evidence === memory.evidence;
-  return {
-    scheduled: soonestAlerts(scheduled),
-    immediate,
-    memory: isSame ? memory : { warningAt: warning, thresholdAt: threshold, evidence },
-  };
+  const isSame = alertMemorySchema.keyof().options.every((key) => next[key] === memory[key]);
+  return { scheduled: soonestAlerts(scheduled), immediate, memory: isSame ? memory : next };
 }
 
 /** Of all tanks' scheduled alerts, the soonest that the phone has room for, in order. */

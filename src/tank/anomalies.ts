@@ -1,15 +1,14 @@
 import { burnOver, type Rates } from './burn';
+import { COLD_WEEK_HDD, isCold } from './degree-days';
 import { fixedBaseGalPerDay } from './fuels';
 import { addSample, fitBoth, sumSamples } from './least-squares';
 import type { Tank } from './records';
 import type { Sample } from './samples';
 
-/** Below this many degree days a day, heating is lost among the other uses. */
-export const WARM_HDD_PER_DAY = 5;
 /** A sample is odd when it is this many times above or below what the others lead one to expect. */
 const ODD_RATIO = 2;
-/** No float gauge is better than this share of capacity. */
-const GAUGE_ERROR = 0.05;
+/** Two readings of a float gauge can disagree by this share of capacity. */
+const GAUGE_ERROR = 0.08;
 /** Hot water that a log of winter spans may not have shown yet, in gallons a day. */
 const UNSEEN_BASE = 1;
 /** The samples that must agree before another is called odd. */
@@ -32,8 +31,6 @@ export type Anomaly = {
   expectedGal: number;
 };
 
-const isCold = ({ days, hdd }: { days: number; hdd: number }) => hdd >= WARM_HDD_PER_DAY * days;
-
 /** The anomaly that a sample is under `rates`, and by how many gallons; null if it is ordinary. */
 export function judge(
   sample: Sample,
@@ -44,7 +41,8 @@ export function judge(
   const expectedGal = burnOver(rates, sample);
   const slack = sample.slackGal + GAUGE_ERROR * tank.capacityGal;
   const over = gallons - slack - ODD_RATIO * expectedGal - UNSEEN_BASE * days;
-  const under = isCold(sample) ? expectedGal - ODD_RATIO * gallons - slack * 1.5 : 0;
+  const neededHeat = isCold(sample) || sample.hdd >= COLD_WEEK_HDD;
+  const under = neededHeat ? expectedGal - ODD_RATIO * gallons - slack : 0;
   if (over <= 0 && under <= 0) return null;
   const kind = over > 0 ? 'sudden-drop' : gallons === 0 ? 'stuck-gauge' : 'low-use';
   return {

@@ -12,6 +12,13 @@ export type WeatherSource = 'observed' | 'forecast' | 'normal';
 /** A length of time as the usage model sees it. */
 export type Exposure = { days: number; hdd: number };
 
+/** Below this many degree days a day, heating is lost among the other uses. */
+const WARM_HDD_PER_DAY = 5;
+/** About a week of northern winter: enough heating to show on any gauge. */
+export const COLD_WEEK_HDD = 200;
+
+export const isCold = ({ days, hdd }: Exposure): boolean => hdd >= WARM_HDD_PER_DAY * days;
+
 /** Degree days at one ZIP. A position is a day with a fraction, as `dayPosition` gives it. */
 export type DegreeDays = {
   on(day: Day): { hdd: number; source: WeatherSource };

@@ -34,6 +34,16 @@ export const NO_DATES = {
 
 type Setting = { tank: Tank; trail: Trail; model: UsageModel; weather: DegreeDays; now: number };
 
+/** Until the user settles an anomaly in the latest span, the cautious course assumes the worst. */
+function openDoubt({ model, trail, weather }: Setting) {
+  const latest = model.anomalies.find(({ to }) => to === trail.start.at);
+  if (latest?.kind !== 'sudden-drop') {
+    return { leakGalPerDay: 0, unseenGal: latest?.kind === 'stuck-gauge' ? latest.expectedGal : 0 };
+  }
+  const days = Math.max(1, weather.during(latest.from, latest.to).days);
+  return { leakGalPerDay: (latest.usedGal - latest.expectedGal) / days, unseenGal: 0 };
+}
+
 /** Carries the last known level forward, at the expected rates and at the cautious ones. */
 export function project(setting: Setting): Pick<Forecast, keyof typeof NO_DATES> {
   const { tank, trail, model, weather, now } = setting;
@@ -54,9 +64,10 @@ export function project(setting: Setting): Pick<Forecast, keyof typeof NO_DATES>
 
   const { rates, margin } = model;
   const expected = course(rates, 0);
+  const { leakGalPerDay, unseenGal } = openDoubt(setting);
   const cautious = course(
-    { perDay: rates.perDay * (1 + margin), perHdd: rates.perHdd * (1 + margin) },
-    levelSlack(trail.start, tank),
+    { perDay: rates.perDay * (1 + margin) + leakGalPerDay, perHdd: rates.perHdd * (1 + margin) },
+    levelSlack(trail.start, tank) + unseenGal,
   );
 
   const thresholdGal = thresholdGalOf(tank);

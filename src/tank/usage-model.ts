@@ -1,8 +1,8 @@
 import { MS_PER_DAY } from '@contract/days';
 
-import { judge, setAsideOdd, WARM_HDD_PER_DAY, type Anomaly } from './anomalies';
+import { judge, setAsideOdd, type Anomaly } from './anomalies';
 import { burnOver, type Rates } from './burn';
-import type { DegreeDays } from './degree-days';
+import { COLD_WEEK_HDD, isCold, type DegreeDays } from './degree-days';
 import { ratesFromPace } from './delivery-pace';
 import { fixedBaseGalPerDay, typicalKFactor } from './fuels';
 import { fitBoth, fitPerHdd, sumSamples, type Sums } from './least-squares';
@@ -11,14 +11,11 @@ import { poolSpans, SHORTEST_DAYS, type Measured, type Sample } from './samples'
 import { firstPassing } from './search';
 
 const WINDOW_MS = 365 * MS_PER_DAY;
-/** Cold weather inside a mostly warm log shows K once it adds up to about a winter week. */
-const ENOUGH_COLD_HDD = 200;
 /** One step of an eighths gauge within this many days may be the needle passing a mark. */
 const ONE_STEP_DAYS = 4;
 
-/** The cautious margin on burn: a part for the weather, and a part for the model's error. */
-const WEATHER_MARGIN = 0.1;
-const ERROR_MULTIPLE = 1.5;
+/** The cautious margin on burn is the model's error, plus this for a month 2 °F colder than usual. */
+const WEATHER_MARGIN = 0.07;
 /** The error assumed of a home with no record, which counts as this many samples of its own. */
 const ASSUMED_ERROR = 0.2;
 const ASSUMED_SAMPLES = 2;
@@ -63,11 +60,9 @@ function fitWindow({ intervals }: Ledger, weather: DegreeDays, now: number) {
   return { window, isOld };
 }
 
-function sawCold(samples: Sample[], sums: Sums): boolean {
-  if (sums.hdd >= WARM_HDD_PER_DAY * sums.days) return true;
-  const cold = samples.filter(({ days, hdd }) => hdd >= WARM_HDD_PER_DAY * days);
-  return cold.reduce((sum, { hdd }) => sum + hdd, 0) >= ENOUGH_COLD_HDD;
-}
+/** A log that is warm on average still shows K if it holds a cold spell, as a year in the South does. */
+const sawCold = (samples: Sample[], sums: Sums): boolean =>
+  isCold(sums) || samples.filter(isCold).reduce((sum, { hdd }) => sum + hdd, 0) >= COLD_WEEK_HDD;
 
 /** The sum of absolute residuals over the gallons used. */
 function errorOf<Row extends Measured | Sample>(
@@ -89,7 +84,7 @@ function marginOf(rates: Rates, samples: Sample[]): number {
   const tested = Math.max(0, samples.length - 2);
   const own = errorOf(rates, samples, (sample) => sample.gallons);
   const error = (tested * own + ASSUMED_SAMPLES * ASSUMED_ERROR) / (tested + ASSUMED_SAMPLES);
-  return Math.min(GUESS_MARGIN, WEATHER_MARGIN + ERROR_MULTIPLE * error);
+  return Math.min(GUESS_MARGIN, WEATHER_MARGIN + error);
 }
 
 /** The best rates that a ledger supports. There always are some, if only a typical home's. */
