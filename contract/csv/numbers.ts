@@ -18,13 +18,19 @@ type Spellings = Record<DecimalMark, string | null>;
 
 const NOTHING = /^(\$?\s*[-–—]*|\?+|#?n\/?a|none|null|nan|unknown|tbd|no price)$/i;
 const NEGATIVE = /^(\$?)\s*(?:\((.*)\)|[-−–](.*)|(.*)-)$/;
-const SIMPLE = /^\d{1,9}(\.(\d\d?|\d{4,9}))?$/;
+const SIMPLE = /^\d{1,9}(\.\d{1,9})?$/;
 
 /** Whether a cell is empty, or holds a dash, "N/A" or the like. */
 export const isBlankCell = (text: string): boolean => NOTHING.test(text);
 
 function spellings(text: string, unit: NumberUnit): Spellings {
-  if (SIMPLE.test(text)) return { '.': text, ',': text.includes('.') ? null : text };
+  const simple = unit === 'dollars' && text.startsWith('$') ? text.slice(1) : text;
+  if (SIMPLE.test(simple)) {
+    const point = simple.indexOf('.');
+    const couldBeGrouped = point < 4 && simple.length - point === 4 && !simple.startsWith('0');
+    if (point < 0) return { '.': simple, ',': simple };
+    return { '.': simple, ',': couldBeGrouped ? simple.replace('.', '') : null };
+  }
   if (!text || text.length > MAX_NUMBER_LENGTH) return { '.': null, ',': null };
   const unwrapped = text.replace(/^['+]|^="(.*)"$/, '$1');
   const negative = NEGATIVE.exec(unwrapped);

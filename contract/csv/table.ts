@@ -47,6 +47,15 @@ function dropSpaceBeforeQuotes(text: string, delimiter: string): string {
   return text.replace(quotedCell, '$1$2');
 }
 
+/** A spreadsheet may save a million empty rows under the data. This drops most of them unread. */
+function withoutBlankTail(text: string): string {
+  const block = 4096;
+  let end = text.length;
+  while (end > block && /^[\s,;]*$/.test(text.slice(end - block, end))) end -= block;
+  const lineEnd = text.indexOf('\n', end);
+  return lineEnd < 0 ? text : text.slice(0, lineEnd + 1);
+}
+
 /** Calls `visit` with each row that is not blank, until it returns false. */
 function eachRow(
   text: string,
@@ -113,7 +122,7 @@ export function readTable(source: string, rule: HeaderRule, maxRows = Infinity):
     return failure('not-text', 'This is not a UTF-8 text file. Save it as "CSV UTF-8" first.');
   }
   if (!/\S/.test(source)) return failure('empty', 'The file is empty.');
-  const text = source.replace(/\r\n?/g, '\n');
+  const text = withoutBlankTail(source).replace(/\r\n?/g, '\n');
   const header = findHeader(text, rule);
   if (!header) return noHeader(rule);
 

@@ -28,7 +28,11 @@ export function isDateCell(cell: string): boolean {
   return (days['month-first'] ?? days['day-first']) !== null;
 }
 
-const isAmountCell = (cell: string) => /^\W{0,3}\d[\d.,\s]*\D*$/.test(cell.slice(0, 40));
+const isAmountCell = (cell: string) =>
+  /^(\W{0,3}|usd?\W*)\d[\d.,'\s]*(e[+-]\d+)?\D*$/i.test(cell.slice(0, 40));
+
+const isVolumeCell = (cell: string) =>
+  /^[\d ]+(gal|litre)$/.test(headerWords(cell.replace(/\d(?=[a-z])/i, '$& ')));
 
 /** A "filled" cell: true, false, or null if it says neither. */
 export function readMark(cell: string): boolean | null {
@@ -169,9 +173,13 @@ export function matchColumns(
     const isNeeded = field === 'date' || field === 'gallons';
     const { fits } = RULES[field];
     const candidates = words.flatMap((name, index) => {
-      const rank = taken.has(index) ? -1 : rankOf(field, name);
-      if (rank < 0) return [];
+      if (taken.has(index)) return [];
+      const named = rankOf(field, name);
+      if (named < 0 && (field !== 'gallons' || name !== 'amount')) return [];
       const samples = samplesOf(rows, index);
+      // "Amount" is money, unless its cells say otherwise.
+      if (named < 0 && !samples.some(isVolumeCell)) return [];
+      const rank = named < 0 ? RULES[field].names.length : named;
       const isPlainName = isNeeded && /^(date|gal)$/.test(name);
       if (fits && !isPlainName && samples.filter(fits).length * 2 < samples.length) return [];
       const tellsNothing =

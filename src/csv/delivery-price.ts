@@ -2,7 +2,8 @@ import type { NumberCell } from '@contract/csv/numbers';
 import { MAX_PRICE_CENTS, MIN_PRICE_CENTS, PRICE_DECIMALS } from '@contract/prices';
 import BigNumber from 'bignumber.js';
 
-import { priceFromTotal, showCents, showPrice, totalCents } from '@/lib/money';
+import { priceFromTotal, showCents, showPrice } from '@/lib/money';
+import { costCents } from '@/tank/costs';
 
 import type { Figures } from './delivery-units';
 import type { ReadRow } from './import-types';
@@ -52,7 +53,7 @@ export function priceOf(figures: Figures, gallons: number, keepsTotal: boolean):
 
   if (price !== null && isInRange(price)) {
     if (total === null) return { ticketPrice: price, ticketTotalCents: null, warnings: [] };
-    const cost = totalCents(gallons, price);
+    const cost = costCents({ gallons, ticketPrice: price, ticketTotalCents: null }) ?? 0;
     // A log may round the price to a cent, and the gallons to a whole one.
     const rounding =
       (gallons * (figures.perLitre ? LITRES_PER_GALLON : 1)) / 2 + Number(price) * 50;

@@ -9,6 +9,7 @@ import { showGallons } from '@/lib/wording';
 import { LIMITS } from '@/tank/limits';
 import { idSchema } from '@/tank/records';
 
+import { isDateCell } from './delivery-columns';
 import type { Aftermath } from './delivery-levels';
 import { LITRES_PER_GALLON, priceOf } from './delivery-price';
 import type { Figures } from './delivery-units';
@@ -48,6 +49,13 @@ function isSplit({ cells }: CsvRow, width: number): boolean {
   );
 }
 
+function dateFault(text: string): string {
+  if (!text) return 'No date.';
+  return isDateCell(text)
+    ? `"${text}" has its day and month in another order than the other dates.`
+    : `"${text.slice(0, 40)}" is not a full date.`;
+}
+
 function amountFault({ amount }: Figures, gallons: number): string | null {
   if (amount.kind === 'bad') return `No gallons: ${amount.problem}`;
   if (gallons < 0) return `Negative gallons (${gallons}): a correction, not a delivery.`;
@@ -67,6 +75,7 @@ export function readRows(
   const keys = table.headers.map(headerKey);
   const supplierIdColumn = findColumn(keys, SUPPLIER_ID_HEADER);
   const keepsTotal = findColumn(keys, TICKET_TOTAL_HEADER) === match.total;
+  const lastDated = entries.reduce((last, { day }, index) => (day === null ? last : index), -1);
   const sums = { all: 0, part: 0 };
 
   entries.forEach(({ row, day: writtenDay, time: timeInDate, fault }, index) => {
@@ -81,14 +90,15 @@ export function readRows(
       const isSum = (sum: number) => !text && log.rows.length > 1 && Math.abs(sum - amount) < 0.06;
       const isLabel = (label: string, column: number) =>
         SUMMARY.test(label) && (column !== match.supplier || /^\w+:?$/.test(label));
-      const hasFigures = [figure.amount, figure.price, figure.total].some(
-        ({ kind }) => kind === 'number',
-      );
+      // Under the log, money without gallons is a sum or a budget, not a lost delivery.
+      const hasFigures = (
+        index < lastDated ? [figure.amount, figure.price, figure.total] : [figure.amount]
+      ).some(({ kind }) => kind === 'number');
       if (cells.some(isLabel) || isSum(sums.all) || isSum(sums.part)) {
         log.skipped.push({ line, reason: 'A totals row.' });
         sums.part = 0;
       } else if (hasFigures || /^\d+[-/.]\d+[-/.]\d+$/.test(text)) {
-        const reason = text ? `"${text.slice(0, 40)}" is not a full date.` : 'No date.';
+        const reason = dateFault(text);
         log.unread.push({ line, reason, day: null });
       } else {
         log.skipped.push({ line, reason: 'A note or heading.' });

@@ -27,11 +27,13 @@ const BLANK: NumberCell = { kind: 'blank' };
 const LITRES = /\s*(\/|per )?\s*(lit(er|re)s?|ltrs?|l)\.?$/i;
 const CENTS = /\s*(¢|c|cents?)(\s*(\/|per )\s*gal(lon)?)?$/i;
 const endsInUnit = (cell: string, unit: RegExp) =>
-  cell.length < 40 && /\d\D+$/.test(cell) && /\d$/.test(cell.replace(unit, ''));
-const bare = (cell: string) =>
-  /[a-z¢]/i.test(cell) && cell.length < 40 && /\d/.test(cell)
-    ? cell.replace(LITRES, '').replace(CENTS, '')
-    : cell;
+  cell.length < 40 && /\D$/.test(cell) && unit.test(cell) && /\d$/.test(cell.replace(unit, ''));
+
+function bare(cell: string): string {
+  if (!/[a-z¢]/i.test(cell)) return cell;
+  const unit = [LITRES, CENTS].find((each) => endsInUnit(cell, each));
+  return unit ? cell.replace(unit, '') : cell;
+}
 
 function median(cells: readonly NumberCell[]): number {
   const values = cells.flatMap((cell) => (cell.kind === 'number' ? Number(cell.value) || [] : []));

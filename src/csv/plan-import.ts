@@ -30,8 +30,8 @@ const SAME_DELIVERY: ((held: Delivery, entry: Timed) => boolean)[] = [
   (held, { row }) => Math.abs(held.gallons - row.gallons) < 1,
 ];
 
-/** The rows that the tank already holds. Each held delivery accounts for one row of its day. */
-function alreadyHeld(entries: readonly Timed[], log: TankLog, { zone }: Moment): Set<Timed> {
+/** The rows that the tank already holds, with its time for each. One delivery stands for one row. */
+function alreadyHeld(entries: readonly Timed[], log: TankLog, { zone }: Moment) {
   const unclaimed = new Map<Day, Delivery[]>();
   for (const delivery of log.deliveries) {
     const day = localDay(delivery.date, zone);
@@ -39,15 +39,14 @@ function alreadyHeld(entries: readonly Timed[], log: TankLog, { zone }: Moment):
     sameDay.push(delivery);
     unclaimed.set(day, sameDay);
   }
-  const held = new Set<Timed>();
+  const held = new Map<Timed, number>();
   for (const isSame of SAME_DELIVERY) {
     for (const entry of entries) {
       const sameDay = unclaimed.get(entry.row.day);
       if (!sameDay || held.has(entry)) continue;
       const index = sameDay.findIndex((delivery) => isSame(delivery, entry));
       if (index < 0) continue;
-      sameDay.splice(index, 1);
-      held.add(entry);
+      held.set(entry, sameDay.splice(index, 1)[0]?.date ?? entry.date);
     }
   }
   return held;
@@ -121,7 +120,8 @@ export function planImport(
   const starts = new Set(imported.map(({ from }) => from));
   const known = new Set(imported.map(({ from, to }) => `${from} ${to}`));
   const isRepeat = deliveries.length === 0 && held.size > 0;
-  const omissions = gaps(unread, entries, moment).flatMap(({ from, to }) => {
+  const placed = entries.map((entry) => ({ ...entry, date: held.get(entry) ?? entry.date }));
+  const omissions = gaps(unread, placed, moment).flatMap(({ from, to }) => {
     const key = `${from} ${to}`;
     if (known.has(key) || ((isRepeat || to === moment.now) && starts.has(from))) return [];
     known.add(key);
@@ -136,6 +136,6 @@ export function planImport(
     !givesLevel(last) &&
     !log.readings.some(({ takenAt }) => takenAt > last.date) &&
     !log.deliveries.some((delivery) => delivery.date > last.date && givesLevel(delivery));
-  const heldLines = [...held].map(({ row }) => row.line).sort((a, b) => a - b);
+  const heldLines = [...held.keys()].map(({ row }) => row.line).sort((a, b) => a - b);
   return { deliveries, omissions, heldLines, needsLevel };
 }

@@ -44,6 +44,7 @@ export type Costs = {
 // spares a BigNumber for each delivery. Their product can pass 2^53, so it is split in two.
 const GALLON = 1e6;
 const DOLLAR = 10 ** PRICE_DECIMALS;
+const CENT = (GALLON * DOLLAR) / 100;
 const SPLIT = 1e6;
 
 type Facts = {
@@ -54,6 +55,9 @@ type Facts = {
   /** Volume times price is `high * SPLIT + low`. */
   high: number;
   low: number;
+  /** The last point made for the delivery, and the price that came before it then. */
+  point: PricePoint | null;
+  pointAfter: number | null;
 };
 
 /** A name without its case and spacing, so that "ACME  Oil" and "Acme Oil" are one supplier. */
@@ -68,7 +72,10 @@ export function costCents(
 ): number | null {
   const { gallons, ticketPrice, ticketTotalCents } = delivery;
   if (ticketTotalCents !== null || ticketPrice === null) return ticketTotalCents;
-  return totalCents(gallons, ticketPrice);
+  const volume = Math.round(gallons * GALLON);
+  const product = volume * Math.round(Number(ticketPrice) * DOLLAR) + CENT / 2;
+  const isExact = volume / GALLON === gallons && Number.isSafeInteger(product);
+  return isExact ? (product - (product % CENT)) / CENT : totalCents(gallons, ticketPrice);
 }
 
 const knownFacts = new WeakMap<Delivery, Facts>();
@@ -87,6 +94,8 @@ function factsOf(delivery: Delivery): Facts {
     cents: costCents(delivery) ?? 0,
     high: Math.floor(product / SPLIT),
     low: product % SPLIT,
+    point: null,
+    pointAfter: null,
   };
   knownFacts.set(delivery, facts);
   return facts;
@@ -194,10 +203,13 @@ export function costsOf(deliveries: readonly Delivery[], zone: Zone): Costs {
     tally.add(facts);
     tally.name = delivery.supplierName;
     if (facts.price === null) continue;
-    const change = lastPrice === null ? null : dollarsOf(facts.price - lastPrice);
-    const point = { id, date, price: facts.price / DOLLAR, change };
-    book.prices.push(point);
-    allTime.prices.push(point);
+    if (!facts.point || facts.pointAfter !== lastPrice) {
+      const change = lastPrice === null ? null : dollarsOf(facts.price - lastPrice);
+      facts.point = { id, date, price: facts.price / DOLLAR, change };
+      facts.pointAfter = lastPrice;
+    }
+    book.prices.push(facts.point);
+    allTime.prices.push(facts.point);
     lastPrice = facts.price;
   }
   for (const { suppliers } of books) {

@@ -20,6 +20,11 @@ test('rows keep their lines past blank rows, repeated headers and cells of sever
   ]);
 });
 
+test('thousands of empty rows under the data leave the last row whole', () => {
+  const rows = rowsOf(`date,price,,\r\na,1,,\r\n${',,,\r\n'.repeat(10_000)}`);
+  expect(rows).toEqual([{ line: 2, cells: ['a', '1', '', ''] }]);
+});
+
 test('a space before a quote does not split the cell, and stays inside one', () => {
   expect(rowsOf('date, price\n"a, ""b""", "1,126.72"')[0].cells).toEqual(['a, "b"', '1,126.72']);
 });
