@@ -74,6 +74,7 @@ export function readRows(
   const today = localDay(now, zone);
   const keys = table.headers.map(headerKey);
   const supplierIdColumn = findColumn(keys, SUPPLIER_ID_HEADER);
+  const descriptionColumn = findColumn(keys, ['description', 'item', 'transaction', 'activity']);
   const keepsTotal = findColumn(keys, TICKET_TOTAL_HEADER) === match.total;
   const lastDated = entries.reduce((last, { day }, index) => (day === null ? last : index), -1);
   const sums = { all: 0, part: 0 };
@@ -103,6 +104,11 @@ export function readRows(
       } else {
         log.skipped.push({ line, reason: 'A note or heading.' });
       }
+      return;
+    }
+    // A dealer's statement has a payment in nearly every span, and none of them hides fuel.
+    if (figure.amount.kind === 'blank' && /^(auto ?)?pay(ment)?\b/i.test(cell(descriptionColumn))) {
+      log.skipped.push({ line, reason: 'A payment.' });
       return;
     }
     sums.all += amount || 0;

@@ -47,7 +47,7 @@ export type ReadRow = {
 /** A row that may stand for a delivery but could not be read. */
 export type UnreadRow = { line: number; reason: string; day: Day | null };
 
-/** A heading, note or totals row. It leaves no gap in the log. */
+/** A heading, note, payment or totals row. It leaves no gap in the log. */
 export type SkippedRow = { line: number; reason: string };
 
 export type ReadLog = {

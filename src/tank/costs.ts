@@ -60,8 +60,9 @@ type Facts = {
   pointAfter: number | null;
 };
 
-/** A name without its case and spacing, so that "ACME  Oil" and "Acme Oil" are one supplier. */
-export const nameKey = (name: string): string => name.toLowerCase().replace(/\s+/g, '');
+/** A name without case, spacing or stops, so that "ACME  Oil Co." and "Acme Oil Co" are one. */
+export const nameKey = (name: string): string =>
+  (/[^ -~]/.test(name) ? name.normalize('NFKC') : name).toLowerCase().replace(/[\s.,]+/g, '');
 
 /** Oldest first, and in order of entry within one instant. */
 export const byTime = (a: Delivery, b: Delivery): number => a.date - b.date || a.seq - b.seq;

@@ -116,6 +116,21 @@ test('rows that are not read are listed by line', () => {
   );
 });
 
+test('payments on a dealer’s statement leave no gap in the log', () => {
+  const file = read([
+    'Date,Description,Qty',
+    '1/15/25,Heating oil,150',
+    '1/20/25,Payment - thanks,',
+  ]);
+  expect(file).toMatchObject({ unread: [], skipped: [{ line: 3, reason: 'A payment.' }] });
+});
+
+test('one tank’s name, typed in several ways, is one tank', () => {
+  const names = ['Café', 'CAFE\u0301', 'café.'];
+  const file = read(['Tank,Date,Gallons', ...names.map((name) => `${name},1/15/25,150`)]);
+  expect(file.rows).toHaveLength(3);
+});
+
 describe('prices', () => {
   const priced = (price, total) =>
     read([
