@@ -1,6 +1,6 @@
 import { dateOfDay } from '../contract/days';
 import { FUELS } from '../contract/fuel';
-import { FORECAST_DAYS, SHORT_WINDOW_DAYS } from '../contract/weather';
+import { FORECAST_DAYS, SHORT_WINDOW_DAYS, type WeatherRecord } from '../contract/weather';
 import { calendarAt } from './calendar';
 import { IMPORT_KINDS, type Database } from './db/tables';
 import { ZIPS } from './geography';
@@ -31,7 +31,7 @@ function weatherLines({ weather, calendar }: Snapshot, zips: string[]): string[]
   for (const zip of zips) {
     const today = calendar.todayIn(ZIPS.get(zip)?.state);
     const [recentFrom, aheadFrom] = [dateOfDay(today - RECENT_DAYS), dateOfDay(today)];
-    const records = weather.recordsFor(zip, SHORT_WINDOW_DAYS);
+    const records: WeatherRecord[] = JSON.parse(String(weather.jsonFor(zip, SHORT_WINDOW_DAYS)));
     const daysAhead = records.filter(({ date }) => date >= aheadFrom).length;
     if (records.some(({ date, source }) => source === 'observed' && date >= recentFrom))
       recent += 1;
@@ -70,7 +70,7 @@ export async function statusOf(db: Database, now: number): Promise<string> {
 
   return [
     `Suppliers: ${showCount(listings.length)}, ${showCount(listings.filter((s) => s.verified).length)} verified`,
-    `  ${counted(zips.length, 'ZIP')} covered in ${[counted(states.length, 'state'), ...states].join(' ')}`,
+    `  ${counted(zips.length, 'ZIP')} covered${states.length > 0 ? ` in ${states.join(' ')}` : ''}`,
     `Latest price: ${dateOrNone(prices.latest)}`,
     ...priceLines(snapshot),
     `Weather:${sources.length > 0 ? '' : ' none'}`,

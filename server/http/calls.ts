@@ -5,11 +5,16 @@ import {
   benchmarksQuerySchema,
   supplierBenchmarksReplySchema,
   weeklyBenchmarksReplySchema,
+  type WeeklyBenchmark,
 } from '../../contract/benchmarks';
 import { dayOfDate } from '../../contract/days';
 import { SHARE_ID_HEADER, shareIdSchema, shareSchema } from '../../contract/shares';
-import { suppliersQuerySchema, suppliersReplySchema } from '../../contract/suppliers';
-import { weatherQuerySchema, weatherReplySchema } from '../../contract/weather';
+import {
+  suppliersQuerySchema,
+  suppliersReplySchema,
+  type Supplier,
+} from '../../contract/suppliers';
+import { weatherQuerySchema, weatherReplySchema, type WeatherRecord } from '../../contract/weather';
 import { firstBenchmarkWeek, supplierBenchmarks, weeklyBenchmarks } from '../community/benchmarks';
 import type { ShareWriter } from '../community/share-store';
 import { stateOf } from '../geography';
@@ -17,10 +22,10 @@ import { isSampleId } from '../sample/sample-id';
 import type { Snapshots } from '../snapshot';
 import { errorSchema, refuse } from './errors';
 import { shareLimit, type Limits } from './rate-limits';
-import { ReplyCache, sendPrepared } from './reply-cache';
+import { bodyFor, ReplyCache } from './reply-cache';
 
 /** How long a share taken by another instance can take to show in this one's benchmarks. */
-const BENCHMARK_LIFE_MS = 5000;
+const BENCHMARK_LIFE_MS = 30_000;
 
 const ID_HEADER = SHARE_ID_HEADER.toLowerCase() as Lowercase<typeof SHARE_ID_HEADER>;
 const orError = <T>(schema: T) => ({ 200: schema, default: errorSchema });
@@ -46,12 +51,11 @@ export const calls: FastifyPluginAsyncZod<Options> = async (api, options) => {
       const { directory } = snapshot;
       const { id, zip, fuel, state = '', page, q = '' } = query;
       const key = id ? `id ${id} ${fuel}` : zip ? zip + fuel : `all ${fuel} ${state} ${page} ${q}`;
-      let prepared = cache.get(snapshot, key);
-      if (!prepared) {
-        const list = () => (zip ? directory.deliveringTo(zip, fuel) : directory.browse(query));
-        prepared = cache.put(snapshot, key, id ? await directory.inFull(id, fuel) : list());
-      }
-      return sendPrepared(reply, prepared);
+      const list = () => (zip ? directory.deliveringTo(zip, fuel) : directory.browse(query));
+      const prepared =
+        cache.get(snapshot, key) ??
+        cache.put(snapshot, key, id ? await directory.inFull(id, fuel) : list);
+      return bodyFor<Supplier[]>(reply, prepared);
     },
   );
 
@@ -69,8 +73,8 @@ export const calls: FastifyPluginAsyncZod<Options> = async (api, options) => {
       const key = `weather ${zip} ${days}`;
       const prepared =
         cache.get(snapshot, key) ??
-        cache.put(snapshot, key, snapshot.weather.recordsFor(zip, days));
-      return sendPrepared(reply, prepared);
+        cache.put(snapshot, key, () => snapshot.weather.jsonFor(zip, days));
+      return bodyFor<WeatherRecord[]>(reply, prepared);
     },
   );
 
@@ -95,7 +99,7 @@ export const calls: FastifyPluginAsyncZod<Options> = async (api, options) => {
         const labelled = isSample ? rows.map((row) => ({ ...row, sample: true })) : rows;
         prepared = cache.put(snapshot, key, labelled, BENCHMARK_LIFE_MS);
       }
-      return sendPrepared(reply, prepared);
+      return bodyFor<WeeklyBenchmark[]>(reply, prepared);
     },
   );
 
@@ -125,7 +129,8 @@ export const calls: FastifyPluginAsyncZod<Options> = async (api, options) => {
         cache.forget(`week ${zip3} ${fuel}`);
         cache.forget(`supplier ${zip3} ${fuel}`);
       }
-      return reply.code(204).send();
+      reply.code(204);
+      return undefined;
     },
   );
 };

@@ -23,10 +23,16 @@ type Packed = Pick<WeatherRow, 'first_day' | 'last_day' | 'temps'>;
  * Two years take 1.5 KB, so the whole country fits in memory and imports hold their lock briefly.
  */
 export class Series {
+  private readonly view: DataView;
+  private readonly last: Day;
+
   private constructor(
     private readonly first: Day,
     private readonly bytes: Buffer,
-  ) {}
+  ) {
+    this.view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+    this.last = first + bytes.length / 2 - 1;
+  }
 
   static empty({ first, last }: Span): Series {
     const blank = Buffer.alloc(2);
@@ -39,20 +45,19 @@ export class Series {
   }
 
   get(day: Day): number | undefined {
-    const offset = 2 * (day - this.first);
-    if (offset < 0 || offset >= this.bytes.length) return undefined;
-    const tenths = this.bytes.readInt16LE(offset);
+    if (day < this.first || day > this.last) return undefined;
+    const tenths = this.view.getInt16(2 * (day - this.first), true);
     return tenths === MISSING ? undefined : tenths;
   }
 
   set(day: Day, tenths: number): void {
-    this.bytes.writeInt16LE(tenths, 2 * (day - this.first));
+    this.view.setInt16(2 * (day - this.first), tenths, true);
   }
 
   /** The days that have a value, in order. */
   days(): Day[] {
     const days = [];
-    for (let day = this.first; day < this.first + this.bytes.length / 2; day++) {
+    for (let day = this.first; day <= this.last; day++) {
       if (this.get(day) !== undefined) days.push(day);
     }
     return days;
@@ -60,7 +65,7 @@ export class Series {
 
   /** Takes from another series the days that this one lacks. */
   fillFrom(other: Series): void {
-    for (let day = this.first; day < this.first + this.bytes.length / 2; day++) {
+    for (let day = this.first; day <= this.last; day++) {
       const tenths = this.get(day) ?? other.get(day);
       if (tenths !== undefined) this.set(day, tenths);
     }

@@ -1,9 +1,10 @@
-import { dateOfDay, type Day } from '../../contract/days';
+import type { Day } from '../../contract/days';
 import { FORECAST_DAYS, type WeatherRecord } from '../../contract/weather';
 import type { Calendar } from '../calendar';
 import type { WeatherRow } from '../db/tables';
 import { nearbySearch, stateOf, ZIPS, type NearbySearch, type Position } from '../geography';
 import { keptSpan, Series } from './series';
+import { WeatherJson, type DayReader } from './weather-json';
 
 /** How far from a ZIP's centre its weather may come from. */
 export const WEATHER_REACH_MILES = 50;
@@ -32,7 +33,8 @@ class Layer {
   }
 
   /** Reads each day from the ZIP's own data, or else from the nearest place that has it. */
-  readerFor(zip: string): (day: Day) => number | undefined {
+  readerFor(zip: string, until: Day): DayReader {
+    const [first, last] = [this.first, Math.min(this.last, until)];
     const own = this.byPlace.get(zip);
     const position = ZIPS.get(zip);
     const search = (atMost?: number) =>
@@ -48,7 +50,7 @@ class Layer {
       return undefined;
     };
     return (day) =>
-      day < this.first || day > this.last
+      day < first || day > last
         ? undefined
         : (own?.get(day) ??
           firstValue((nearest ??= search(FIRST_LOOK)), day) ??
@@ -59,8 +61,7 @@ class Layer {
 /** All imported weather, looked up by ZIP. */
 export class WeatherMap {
   private readonly layers: Record<Source, Layer>;
-  private readonly firstDay: Day;
-  private readonly dates: string[];
+  private readonly json: WeatherJson;
 
   constructor(
     rows: WeatherRow[],
@@ -68,27 +69,18 @@ export class WeatherMap {
   ) {
     const layer = (source: Source) => new Layer(rows.filter((row) => row.source === source));
     this.layers = { observed: layer('observed'), forecast: layer('forecast') };
-    const { first, last } = keptSpan(calendar);
-    this.firstDay = first;
-    this.dates = Array.from({ length: last - first + 1 }, (_, index) => dateOfDay(first + index));
+    this.json = new WeatherJson(keptSpan(calendar));
   }
 
   /** The past `days` days and the forecast week. A day that nothing in reach covers is absent. */
-  recordsFor(zip: string, days: number): WeatherRecord[] {
+  jsonFor(zip: string, days: number): Buffer {
     const today = this.calendar.todayIn(stateOf(zip));
-    const observedOn = this.layers.observed.readerFor(zip);
-    const forecastOn = this.layers.forecast.readerFor(zip);
-    const records: WeatherRecord[] = [];
-    for (let day = today - days; day < today + FORECAST_DAYS; day++) {
-      const observed = day <= today ? observedOn(day) : undefined;
-      const tenths = observed ?? forecastOn(day);
-      if (tenths === undefined) continue;
-      records.push({
-        date: this.dates[day - this.firstDay]!,
-        meanTempF: tenths / 10,
-        source: observed === undefined ? 'forecast' : 'observed',
-      });
-    }
-    return records;
+    const span = { first: today - days, last: today + FORECAST_DAYS - 1 };
+    const { observed, forecast } = this.layers;
+    return this.json.write(
+      span,
+      observed.readerFor(zip, today),
+      forecast.readerFor(zip, span.last),
+    );
   }
 }

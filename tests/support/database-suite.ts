@@ -63,7 +63,7 @@ export function databaseSuite(newDatabase?: () => Promise<string>) {
   test('status tells coverage and freshness', async () => {
     await server.importText('weather', weatherCsv('12207,2025-01-14,20,observed'));
     const status = await statusOf(server.db, NOW);
-    expect(status).toContain('3 ZIPs covered in 2 states AK NY');
+    expect(status).toContain('3 ZIPs covered in AK NY');
     expect(status).toContain("oil: 1 of 3 suppliers have a current price, 1 today's");
     expect(status).toContain('observed at 1 place, up to 2025-01-14');
     expect(status).toContain('2 of 3 covered ZIPs have an observation');
