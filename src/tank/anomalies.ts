@@ -1,7 +1,8 @@
 import { burnOver, type Rates } from './burn';
 import { COLD_WEEK_HDD, isCold } from './degree-days';
-import { fixedBaseGalPerDay } from './fuels';
-import { addSample, fitBoth, sumSamples } from './least-squares';
+import { fixedBaseGalPerDay, typicalRates } from './fuels';
+import { addSample, fitBoth, sumSamples, type Sums } from './least-squares';
+import { ROUNDING_GAL } from './ledger';
 import type { Tank } from './records';
 import type { Sample } from './samples';
 
@@ -11,7 +12,7 @@ const ODD_RATIO = 2;
 const GAUGE_ERROR = 0.08;
 /** Hot water that a log of winter spans may not have shown yet, in gallons a day. */
 const UNSEEN_BASE = 1;
-/** The samples that must agree before another is called odd. */
+/** The samples that must agree for each one that is called odd. */
 const WITNESSES = 3;
 /** More odd samples than this are how the home behaves. */
 const MOST_ODD = 3;
@@ -32,7 +33,7 @@ export type Anomaly = {
 };
 
 /** The anomaly that a sample is under `rates`, and by how many gallons; null if it is ordinary. */
-export function judge(
+function judge(
   sample: Sample,
   rates: Rates,
   tank: Tank,
@@ -60,17 +61,23 @@ export function setAsideOdd(
   const anomalies: Anomaly[] = [];
   const fixedBase = fixedBaseGalPerDay(tank.fuel);
 
+  /** The rates to hold a sample against; null if the others are too few or too warm to judge it. */
+  const yardstick = (sample: Sample, others: Sums): Rates | null => {
+    const showHeating = others.count > 0 && others.gallons > ROUNDING_GAL && isCold(others);
+    // A needle that stands still through cold weather is odd in any heated home.
+    if (sample.gallons === 0)
+      return showHeating ? fitBoth(others, fixedBase) : typicalRates(tank.fuel);
+    const hasWitnesses = others.count >= WITNESSES * (anomalies.length + 1);
+    return showHeating && hasWitnesses ? fitBoth(others, fixedBase) : null;
+  };
+
   while (anomalies.length < MOST_ODD) {
     const all = sumSamples(kept);
     let worst: { anomaly: Anomaly; excess: number; index: number } | undefined;
     for (let index = 0; index < kept.length; index++) {
       const sample = kept[index]!;
-      // A needle that has not moved needs only one witness.
-      const needed = sample.gallons === 0 ? 1 : WITNESSES * (anomalies.length + 1);
-      if (kept.length <= needed) continue;
-      const others = addSample(all, sample, -1);
-      if (others.gallons <= 0 || !isCold(others)) continue;
-      const verdict = judge(sample, fitBoth(others, fixedBase), tank);
+      const rates = yardstick(sample, addSample(all, sample, -1));
+      const verdict = rates && judge(sample, rates, tank);
       if (verdict && verdict.excess > (worst?.excess ?? 0)) worst = { ...verdict, index };
     }
     if (!worst) break;

@@ -1,5 +1,6 @@
 import type { Fuel } from '@contract/fuel';
 
+import type { Rates } from './burn';
 import type { Tank } from './records';
 
 const USUAL_FULL: Record<Fuel, number> = { oil: 0.9, kerosene: 0.9, propane: 0.8 };
@@ -12,9 +13,11 @@ export const usualFullFraction = (fuel: Fuel): number => USUAL_FULL[fuel];
 /** The level after a delivery that is filled to full. */
 export const fullGal = (tank: Tank): number => tank.capacityGal * tank.usableFraction;
 
-/** Degree days that a gallon lasts in a typical home. */
-export const typicalKFactor = (fuel: Fuel): number =>
-  (TYPICAL_OIL_K * BTU_PER_GAL[fuel]) / BTU_PER_GAL.oil;
-
 /** Daily use whatever the weather, until the log can show it: propane also cooks and heats water. */
 export const fixedBaseGalPerDay = (fuel: Fuel): number => (fuel === 'propane' ? 0.3 : 0);
+
+/** How a typical home burns a fuel. */
+export const typicalRates = (fuel: Fuel): Rates => ({
+  perDay: fixedBaseGalPerDay(fuel),
+  perHdd: BTU_PER_GAL.oil / BTU_PER_GAL[fuel] / TYPICAL_OIL_K,
+});

@@ -66,3 +66,12 @@ export function poolSpans(measured: readonly Measured[], tank: Tank): Sample[] {
     slackGal: isFill(start) && isFill(end) ? 0 : levelSlack(start, tank) + levelSlack(end, tank),
   }));
 }
+
+/**
+ * An eighths gauge that has not yet moved to its next mark shows "less than a step", not "nothing".
+ * Taken as nothing, the first cold days of autumn would seem to cost no fuel.
+ */
+export function withoutPendingStep(samples: Sample[]): Sample[] {
+  const telling = samples.filter(({ gallons, slackGal }) => gallons > 0 || slackGal === 0);
+  return telling.length > 0 ? telling : samples;
+}

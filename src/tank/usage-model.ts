@@ -1,13 +1,19 @@
 import { MS_PER_DAY } from '@contract/days';
 
-import { judge, setAsideOdd, type Anomaly } from './anomalies';
+import { setAsideOdd, type Anomaly } from './anomalies';
 import { burnOver, type Rates } from './burn';
 import { COLD_WEEK_HDD, isCold, type DegreeDays } from './degree-days';
 import { ratesFromPace } from './delivery-pace';
-import { fixedBaseGalPerDay, typicalKFactor } from './fuels';
+import { fixedBaseGalPerDay, typicalRates } from './fuels';
 import { fitBoth, fitPerHdd, sumSamples, type Sums } from './least-squares';
 import type { Ledger } from './ledger';
-import { poolSpans, SHORTEST_DAYS, type Measured, type Sample } from './samples';
+import {
+  poolSpans,
+  SHORTEST_DAYS,
+  withoutPendingStep,
+  type Measured,
+  type Sample,
+} from './samples';
 import { firstPassing } from './search';
 
 const WINDOW_MS = 365 * MS_PER_DAY;
@@ -94,9 +100,10 @@ export function fitUsage(ledger: Ledger, weather: DegreeDays, now: number): Usag
   const { window, isOld } = fitWindow(ledger, weather, now);
   const usable = window.filter(({ span }) => span.leftOut === null);
   const samples = poolSpans(usable, tank);
-  const { kept, anomalies } = setAsideOdd(samples, tank);
+  const { kept: ordinary, anomalies } = setAsideOdd(samples, tank);
+  const kept = withoutPendingStep(ordinary);
   const sums = sumSamples(kept);
-  const common = { isOld, window, intervalCount: usable.length };
+  const common = { isOld, window, anomalies, intervalCount: usable.length };
 
   const isTooSoon =
     sums.days < SHORTEST_DAYS ||
@@ -110,25 +117,20 @@ export function fitUsage(ledger: Ledger, weather: DegreeDays, now: number): Usag
       rates,
       basis: 'fitted',
       noColdWeatherSeen,
-      anomalies,
       fitError: errorOf(rates, usable, ({ span }) => span.usedGal),
-      margin: marginOf(rates, samples),
+      margin: marginOf(rates, withoutPendingStep(samples)),
     };
   }
 
   const pace = ratesFromPace(ledger, weather, now);
-  const perHdd = pace?.perHdd ?? 1 / typicalKFactor(tank.fuel);
+  const { perHdd } = pace ?? typicalRates(tank.fuel);
   const rest = isTooSoon ? 0 : (sums.gallons - perHdd * sums.hdd) / sums.days;
   const rates = { perDay: Math.max(fixedBase, rest), perHdd };
-  const stuck = kept.flatMap((sample) =>
-    sample.gallons === 0 ? (judge(sample, rates, tank)?.anomaly ?? []) : [],
-  );
   return {
     ...common,
     rates,
     basis: pace ? 'delivery-pace' : 'typical',
     noColdWeatherSeen: noColdWeatherSeen && !pace,
-    anomalies: [...anomalies, ...stuck],
     fitError: null,
     margin: GUESS_MARGIN,
   };

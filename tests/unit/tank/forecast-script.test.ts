@@ -1,0 +1,38 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { weatherRecords } from '../../support/records';
+
+test('npm run forecast answers each case, and names the line and cause of a bad one', () => {
+  const tank = { fuel: 'oil', capacityGal: 275, usableFraction: 1, zip: '12203', alertPct: 60 };
+  const good = {
+    id: 'good',
+    now: '2027-01-15T17:00:00Z',
+    timeZone: 'America/New_York',
+    tank,
+    readings: [
+      { takenAt: '2027-01-05', gallons: 235 },
+      { takenAt: '2027-01-15T12:00:00-05:00', gallons: 185 },
+    ],
+    deliveries: [],
+    weather: weatherRecords('2027-01-15', 30),
+  };
+  const folder = mkdtempSync(join(tmpdir(), 'forecast-'));
+  const file = join(folder, 'cases.jsonl');
+  const cases = [{ ...good, tank: { ...tank, zip: '00000' } }, good];
+  writeFileSync(file, cases.map((item) => `${JSON.stringify(item)}\n`).join(''));
+  const run = spawnSync('npm', ['run', '-s', 'forecast', '--', file], { encoding: 'utf8' });
+  rmSync(folder, { recursive: true });
+
+  expect(JSON.parse(run.stdout)).toEqual({
+    id: 'good',
+    thresholdDate: '2027-01-19',
+    cautiousDate: '2027-01-18',
+    levelGal: 185,
+    confidence: 'low',
+  });
+  expect(run.stderr).toMatch(/Line 1: .*No weather normals/);
+  expect(run.status).toBe(1);
+});
