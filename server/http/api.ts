@@ -28,7 +28,6 @@ export const api: FastifyPluginAsyncZod<Options> = async (routes, { db, snapshot
   // The data is public and no call takes a cookie, so a web build on any origin may call.
   await routes.register(cors, {
     allowedHeaders: ['Content-Type', 'If-None-Match', SHARE_ID_HEADER],
-    exposedHeaders: ['ETag', 'Retry-After'],
     maxAge: 86_400,
   });
   await routes.register(rateLimit, readLimit(limits));

@@ -20,6 +20,7 @@ export const errorSchema = z.object({ code: z.enum(CODES), message: z.string() }
 export function refuse(reply: FastifyReply, status: number, message: string): FastifyReply {
   const code = CODES[status as keyof typeof CODES] ?? CODES[400];
   if (status === 503) reply.header('retry-after', RETRY_SECONDS);
+  reply.header('access-control-expose-headers', 'Retry-After');
   return reply.code(status).header('cache-control', 'no-store').send({ code, message });
 }
 

@@ -1,5 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 
+import { compile } from '@fastify/proxy-addr';
 import { normalizeIP, type RateLimitPluginOptions } from '@fastify/rate-limit';
 
 export type Limits = { readsPerMinute: number; sharesPerHour: number };
@@ -19,7 +20,7 @@ export function readLimit({ readsPerMinute }: Limits): RateLimitPluginOptions {
     max: readsPerMinute,
     timeWindow: 60_000,
     cache: ADDRESSES_COUNTED,
-    keyGenerator: ({ ip = '' }) => hash('sha256', key + normalizeIP(ip), 'base64'),
+    keyGenerator: ({ ip = '' }) => hash('sha256', key + normalizeIP(ip), 'base64').slice(0, 12),
     addHeadersOnExceeding: {
       'x-ratelimit-limit': false,
       'x-ratelimit-remaining': false,
@@ -33,3 +34,14 @@ export const shareLimit = ({ sharesPerHour }: Limits): RateLimitPluginOptions =>
   timeWindow: 3_600_000,
   cache: ADDRESSES_COUNTED,
 });
+
+/** Whether an address is one of the operator's proxies. Parsing is slow, so a yes is remembered. */
+export function proxyTest(ranges: string): (address: string, hop: number) => boolean {
+  const isProxy = compile(ranges.split(',').map((range) => range.trim()));
+  let lastProxy: string | null = null;
+  return (address, hop) => {
+    if (address !== lastProxy && !isProxy(address, hop)) return false;
+    lastProxy = address;
+    return true;
+  };
+}

@@ -100,6 +100,9 @@ export function websiteCell(text: string): string | null {
 
 export function wholeGallons(value: string | null): number | null {
   if (value === null) return null;
+  if (/\.\d{3}$/.test(value)) {
+    throw new BadValue(`min_gallons: ${value} could be thousands. Write it without a point.`);
+  }
   const gallons = Number(value);
   if (Number.isInteger(gallons) && gallons >= 0 && gallons <= MAX_ORDER_GALLONS) return gallons;
   throw new BadValue(`min_gallons: ${value} is not a whole number from 0 to ${MAX_ORDER_GALLONS}.`);

@@ -8,13 +8,20 @@ import { textChunks } from './text-stream';
 import { fahrenheitOf, isPlausible, type WeatherBatch } from './weather-batch';
 
 /** ID,YYYYMMDD,ELEMENT,VALUE,MFLAG,QFLAG,… It captures all but MFLAG. */
-const ROW = /^([A-Z]{2}[\w-]{9}),(\d{8}),(\w{4}),(-?\d{1,9}),[^,]*,([^,]*),/;
+const ROW = /^([A-Z]{2}[\w-]{9}),(\d{8}),([A-Z\d]{4}),(-?\d{1,9})(?:\.0)?,[^,]*,([^,]*),/;
+const PART_OF_A_ROW = /[,;\t|]["\s]*(\d{8}|TMAX|TMIN|TAVG)["\s]*[,;\t|]/;
 const MISSING_VALUE = '-9999';
 const MAX_LINE_LENGTH = 4096;
 
 /** NOAA's own rows match at once. A spreadsheet may have added quotes, spaces or semicolons. */
 const matchRow = (line: string) =>
-  ROW.exec(line) ?? ROW.exec(line.replace(/["\uFEFF ]/g, '').replace(/[;\t|]/g, ','));
+  ROW.exec(line) ??
+  ROW.exec(
+    line
+      .toUpperCase()
+      .replace(/["\uFEFF ]/g, '')
+      .replace(/[;\t|]/g, ','),
+  );
 
 export const isGhcnRow = (line: string): boolean => matchRow(line) !== null;
 
@@ -46,7 +53,7 @@ export class GhcnReader {
       try {
         if (row) this.takeRow(row);
         // A title or a header may stand above the first row.
-        else if (hasBegun ? /\w/.test(line) : /^\W*[A-Z]{2}[\w-]{9}\W+\d/.test(line)) {
+        else if (hasBegun ? /\w/.test(line) : PART_OF_A_ROW.test(line)) {
           throw new BadValue(`${quoted(line)} is not ID,YYYYMMDD,ELEMENT,VALUE and four flags.`);
         }
       } catch (error) {

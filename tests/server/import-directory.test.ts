@@ -94,6 +94,7 @@ describe('prices', () => {
     ['acme,oil,2025-01-17,3.49,,', 'in the future'],
     ['acme,oil,2025-02-30,3.49,,', 'is not a date'],
     ['acme,oil,2025-01-15,3.49,-1,', 'min_gallons'],
+    ['acme,oil,2025-01-15,3.49,1.000,', 'could be thousands'],
     ['acme,kerosene,2025-01-15,3.49,,', 'not listed as selling'],
     ['nobody,oil,2025-01-15,3.49,,', '"nobody" is unknown'],
     ['birch,oil,2025-01-15,3.30,,', 'An earlier row gives 3.20'],

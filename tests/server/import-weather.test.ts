@@ -52,6 +52,7 @@ describe('GHCN-Daily', () => {
 
   test.each([
     [`${GHCN}USW00000001,20250114,TMAX,2`, 'data:17: '],
+    [GHCN.replace('20250110', 'n/a'), 'data:1: '],
     [`${GHCN}USW00000001,20250231,TMAX,2,,,W,`, 'data:17: 20250231 is not a date'],
     [gzipSync(GHCN.repeat(5000)).subarray(0, -40), 'ends early'],
     [GHCN + 'x'.repeat(100_000), 'does not end'],
