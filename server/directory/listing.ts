@@ -6,7 +6,7 @@ import type { Price, Supplier } from '../../contract/suppliers';
 /** A supplier without its prices. */
 export type Listing = Required<Omit<Supplier, 'price' | 'prices' | 'history'>>;
 
-export type Tier = { minGallons: number; dollars: string };
+type Tier = { minGallons: number; dollars: string };
 
 /** What a supplier asked for one fuel on one day, smallest order first. No tiers means no price. */
 export type Quote = { supplierId: string; fuel: Fuel; day: Day; tiers: Tier[]; verified: boolean };

@@ -7,7 +7,7 @@ export const counted = (count: number, noun: string): string =>
   `${showCount(count)} ${noun}${count === 1 ? '' : 's'}`;
 
 /** Why an import changed nothing: one line for each problem, as `file:line: cause`. */
-export class ImportRefused extends Error {
+class ImportRefused extends Error {
   constructor(problems: string[]) {
     super([...problems, 'Nothing was imported.'].join('\n'));
   }
