@@ -49,7 +49,7 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: ['react', 'react-*', '@react-*', 'expo*', '@expo*', 'node:*', 'axios'] },
+        { patterns: ['react', 'react-*', '@react-*', 'expo', 'expo-*', '@expo*', 'node:*', 'axios'] },
       ],
     },
   },

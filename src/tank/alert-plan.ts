@@ -8,8 +8,8 @@ import { OLD_LEVEL_DAYS } from './forecast';
 import type { Forecast } from './forecast-types';
 import { instantSchema, type Tank } from './records';
 
-const MORNING_HOUR = 8;
-const WARNING_DAYS = 7;
+export const MORNING_HOUR = 8;
+export const WARNING_DAYS = 7;
 /** iOS keeps 64 pending notifications. */
 const MOST_PENDING = 60;
 /** New weather alone does not schedule an alert again this soon after it was given. */

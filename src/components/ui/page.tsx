@@ -1,0 +1,169 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  FlatList,
+  KeyboardAvoidingView,
+  Platform,
+  RefreshControl,
+  ScrollView,
+  View,
+  type FlatListProps,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLUMN, RADIUS, SHADOW, SPACE, TAB_BAR_HEIGHT } from '@/theme/metrics';
+import { themedStyles, usePalette } from '@/theme/use-palette';
+
+import { IconButton, type Action } from './button';
+import { goBack } from './go-back';
+import { Icon } from './icon';
+import { Column, Inline } from './stacks';
+import { useTabBarBottom } from './tab-bar';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const ADD_BUTTON = 52;
+
+type Props = {
+  title: string;
+  /** A small capital line over the title. */
+  over?: string;
+  /** Controls at the right of the title. */
+  aside?: ReactNode;
+  /** A tab clears the tab bar, a pushed page has a back button, and a lone page has neither. */
+  kind?: 'tab' | 'pushed' | 'lone';
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** The round button that floats over a tab. */
+  add?: Action;
+  refresh?: { busy: boolean; onRefresh: () => void };
+  children?: ReactNode;
+};
+
+/** A scrolling screen. */
+export function Page(props: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Frame {...props}>
+      <ScrollView {...useScrollerProps(props)}>
+        <View style={styles.blocks}>{props.children}</View>
+      </ScrollView>
+    </Frame>
+  );
+}
+
+type ListProps<T> = Props &
+  Pick<FlatListProps<T>, 'data' | 'renderItem' | 'keyExtractor' | 'onEndReached'> & {
+    /** Follows the last item. */
+    end?: ReactNode;
+  };
+
+/** A screen whose children scroll above a virtualised list. */
+export function ListPage<T>(props: ListProps<T>): ReactElement {
+  const { data, renderItem, keyExtractor, onEndReached, end, children } = props;
+  const styles = useStyles();
+  return (
+    <Frame {...props}>
+      <FlatList
+        {...useScrollerProps(props)}
+        data={data}
+        renderItem={renderItem}
+        keyExtractor={keyExtractor}
+        onEndReached={onEndReached}
+        initialNumToRender={8}
+        maxToRenderPerBatch={6}
+        windowSize={5}
+        ListHeaderComponent={<View style={[styles.blocks, styles.aboveList]}>{children}</View>}
+        ListFooterComponent={end ? <View style={[styles.blocks, styles.end]}>{end}</View> : null}
+      />
+    </Frame>
+  );
+}
+
+function useScrollerProps({ kind, footer, add, refresh }: Props) {
+  const styles = useStyles();
+  const { accent } = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const aboveTabBar = useTabBarBottom() + TAB_BAR_HEIGHT + (add ? ADD_BUTTON + SPACE.md : 0);
+  const clearance = kind === 'tab' ? aboveTabBar : footer ? 0 : bottom;
+  return {
+    keyboardShouldPersistTaps: 'handled' as const,
+    // Lets a keyboard scroll a page that holds no control.
+    tabIndex: Platform.OS === 'web' ? (0 as const) : undefined,
+    contentContainerStyle: [styles.content, { paddingBottom: clearance + SPACE.md }],
+    refreshControl: refresh && (
+      <RefreshControl refreshing={refresh.busy} onRefresh={refresh.onRefresh} tintColor={accent} />
+    ),
+  };
+}
+
+function Frame({ title, over, aside, kind = 'pushed', footer, add, children }: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const addBottom = useTabBarBottom() + TAB_BAR_HEIGHT + SPACE.md;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      aria-hidden={!useIsFocused()}
+      style={[styles.page, { paddingTop: insets.top }]}
+    >
+      <Inline style={[styles.header, kind === 'pushed' && styles.withBack]} gap="xs">
+        {kind === 'pushed' && <IconButton icon="arrow-left" label="Back" onPress={goBack} />}
+        <Column grow gap="none">
+          {!!over && (
+            <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              {over}
+            </Text>
+          )}
+          <Text variant="title" role="heading" aria-level={1} numberOfLines={2}>
+            {title}
+          </Text>
+        </Column>
+        {aside}
+      </Inline>
+      {children}
+      {!!footer && (
+        <View style={[styles.footer, { paddingBottom: insets.bottom + SPACE.ms }]}>
+          <Column style={COLUMN}>{footer}</Column>
+        </View>
+      )}
+      {add && (
+        <Touchable
+          aria-label={add.label}
+          onPress={() => add.onPress()}
+          style={[styles.add, { bottom: addBottom }]}
+        >
+          <Icon name="plus" ink="onFilled" size={28} />
+        </Touchable>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  header: { ...COLUMN, minHeight: 68, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  withBack: { paddingLeft: SPACE.xs },
+  content: { ...COLUMN, paddingHorizontal: SPACE.md },
+  blocks: { gap: SPACE.ms },
+  aboveList: { paddingBottom: SPACE.sm },
+  end: { paddingTop: SPACE.ms },
+  footer: {
+    paddingHorizontal: SPACE.md,
+    paddingTop: SPACE.ms,
+    borderTopWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  add: {
+    position: 'absolute',
+    right: SPACE.md,
+    width: ADD_BUTTON,
+    height: ADD_BUTTON,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: palette.filled,
+    boxShadow: SHADOW.floating,
+  },
+}));

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import type { Tone } from '@/theme/palette';
+import { TYPE, type TextVariant } from '@/theme/type-scale';
+import { usePalette } from '@/theme/use-palette';
+
+export type Ink = Tone | 'text' | 'onFilled';
+
+type Props = TextProps & { variant?: TextVariant; ink?: Ink; center?: boolean };
+
+const QUIET: readonly TextVariant[] = ['small', 'label'];
+const LARGE: readonly TextVariant[] = ['hero', 'figure', 'title'];
+
+/** `small` and `label` text is quiet unless given an ink. */
+export function Text({ variant = 'body', ink, center, style, ...rest }: Props): ReactElement {
+  const color = usePalette()[ink ?? (QUIET.includes(variant) ? 'secondary' : 'text')];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={LARGE.includes(variant) ? 1.3 : 2}
+      {...rest}
+      style={[TYPE[variant], { color }, center && { textAlign: 'center' }, style]}
+    />
+  );
+}

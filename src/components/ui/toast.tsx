@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+import FlashMessage, {
+  hideMessage,
+  showMessage,
+  type MessageOptions,
+} from 'react-native-flash-message';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { asProblem, type ProblemCode } from '@/lib/problems';
+import { COLUMN, RADIUS, SHADOW, SPACE } from '@/theme/metrics';
+import { themedStyles } from '@/theme/use-palette';
+
+import { Button, IconButton, type Action } from './button';
+import { Icon } from './icon';
+import { Column } from './stacks';
+import { Text } from './text';
+
+type Message = MessageOptions & { action?: Action };
+
+function show(message: Message) {
+  showMessage(message);
+  AccessibilityInfo.announceForAccessibility([message.message, message.description].join(' '));
+}
+
+/** Says that something was done. With an action, such as Undo, it stays longer. */
+export function toast(text: string, action?: Action): void {
+  show({ message: text, type: 'success', action, duration: action ? 10_000 : 2_500 });
+}
+
+/** Says that something was not done, and why. */
+export function toastWarning(title: string, text: string): void {
+  show({ message: title, description: text, type: 'warning', duration: 8_000 });
+}
+
+/** Tells the user about a failure: `work().catch(toastProblem)`. */
+export function toastProblem(error: unknown, otherwise?: ProblemCode): void {
+  const { title, message } = asProblem(error, otherwise);
+  toastWarning(title, message);
+}
+
+export function ToastHost(): ReactElement {
+  // The library always asks for the native animation driver, which browsers lack.
+  const animated = !useReducedMotion() && Platform.OS !== 'web';
+  return <FlashMessage position="top" animated={animated} MessageComponent={Toast} />;
+}
+
+function Toast({ message: { message, description, type, action } }: { message: Message }) {
+  const styles = useStyles();
+  const done = type === 'success';
+  return (
+    <View style={[styles.place, { paddingTop: useSafeAreaInsets().top + SPACE.sm }]}>
+      <View role="status" style={styles.toast}>
+        <Icon name={done ? 'check-circle' : 'alert'} ink={done ? 'good' : 'warning'} size={22} />
+        <Column grow gap="none" style={styles.words}>
+          <Text variant="smallStrong">{message}</Text>
+          {!!description && <Text variant="small">{description}</Text>}
+        </Column>
+        {action && (
+          <Button
+            look="plain"
+            label={action.label}
+            onPress={() => {
+              hideMessage();
+              action.onPress();
+            }}
+          />
+        )}
+        <IconButton icon="close" label="Dismiss" ink="secondary" onPress={hideMessage} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  place: { ...COLUMN, paddingHorizontal: SPACE.md, pointerEvents: 'box-none' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.xs,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
+    boxShadow: SHADOW.floating,
+  },
+  words: { paddingLeft: SPACE.sm, paddingVertical: SPACE.md },
+}));
