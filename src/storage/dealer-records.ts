@@ -1,0 +1,25 @@
+import { dateSchema } from '@contract/fields';
+import { fuelSchema } from '@contract/fuel';
+import { dollarsSchema } from '@contract/prices';
+import { z } from 'zod';
+
+import { idSchema, nameSchema } from '@/tank/records';
+
+/** A supplier that the user added. It never leaves the device. */
+export const dealerSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  phone: nameSchema,
+  fuels: z.array(fuelSchema),
+});
+export type Dealer = z.infer<typeof dealerSchema>;
+
+/** A price that a listed supplier or one of the user's dealers gave the user. */
+export const quoteSchema = z.object({
+  id: idSchema,
+  supplierId: idSchema,
+  fuel: fuelSchema,
+  dollars: dollarsSchema,
+  date: dateSchema,
+});
+export type Quote = z.infer<typeof quoteSchema>;

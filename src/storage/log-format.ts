@@ -1,0 +1,81 @@
+import { shareIdSchema } from '@contract/shares';
+import { z } from 'zod';
+
+import { alertMemorySchema } from '@/tank/alert-plan';
+import {
+  deliverySchema,
+  idSchema,
+  omissionSchema,
+  readingSchema,
+  tankSchema,
+} from '@/tank/records';
+
+import { dealerSchema, quoteSchema } from './dealer-records';
+import { contactSchema, maintenanceSchema } from './service-records';
+
+/** What the user entered. A backup holds all of it. */
+export const USER_RECORDS = {
+  tanks: tankSchema,
+  readings: readingSchema,
+  deliveries: deliverySchema,
+  omissions: omissionSchema,
+  maintenance: maintenanceSchema,
+  contacts: contactSchema,
+  dealers: dealerSchema,
+  quotes: quoteSchema,
+};
+
+/** What holds only on this device. Each record's id is its tank's. */
+const DEVICE_RECORDS = {
+  alertMemories: z.object({ id: idSchema, tankId: idSchema, memory: alertMemorySchema }),
+  reminders: z.object({
+    id: idSchema,
+    tankId: idSchema,
+    calendarEventId: z.string(),
+    day: z.int(),
+  }),
+};
+
+export const RECORDS = { ...USER_RECORDS, ...DEVICE_RECORDS };
+export type Collection = keyof typeof RECORDS;
+export const COLLECTIONS = Object.keys(RECORDS) as Collection[];
+export type RecordOf<C extends Collection> = z.infer<(typeof RECORDS)[C]>;
+
+export const settingsSchema = z.object({
+  sharingEnabled: z.boolean(),
+  /** Null while sharing is off. */
+  deviceShareId: shareIdSchema.nullable(),
+  extraReminders: z.object({
+    orderBy: z.boolean(),
+    nearlyEmpty: z.boolean(),
+    checkGauge: z.boolean(),
+  }),
+  extrasOffered: z.boolean(),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** All that is stored, caches apart. It is never changed in place. */
+export type Log = { readonly [C in Collection]: readonly RecordOf<C>[] } & {
+  readonly settings: Settings;
+};
+
+/** One user action. It returns the same log to change nothing, and throws a Problem to refuse. */
+export type Change = (log: Log) => Log;
+
+export const byCollection = <T>(valueOf: (collection: Collection) => T): Record<Collection, T> =>
+  Object.fromEntries(COLLECTIONS.map((name) => [name, valueOf(name)])) as Record<Collection, T>;
+
+export const EMPTY_LOG: Log = {
+  ...byCollection(() => []),
+  settings: {
+    sharingEnabled: false,
+    deviceShareId: null,
+    extraReminders: { orderBy: false, nearlyEmpty: false, checkGauge: false },
+    extrasOffered: false,
+  },
+};
+
+export const logSchema = z.object({
+  ...byCollection((name) => z.array(RECORDS[name])),
+  settings: settingsSchema,
+}) as z.ZodType as z.ZodType<Log>;

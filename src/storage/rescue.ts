@@ -1,0 +1,67 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { asProblem } from '@/lib/problems';
+import { withStorageLock } from '@/platform/storage-lock';
+
+import { dropOrphans } from './changes';
+import { CHUNK_PREFIX, INDEX_KEY, keysUnder, parseJson, readAll } from './key-values';
+import { byCollection, EMPTY_LOG, RECORDS, settingsSchema, type Log } from './log-format';
+import { FORMAT_VERSION, upgrade } from './migrations';
+import { BLANK, indexSchema, refuseNewer, writeSnapshot } from './snapshot';
+
+const ASIDE_PREFIX = 'aside:';
+
+const readStoredLog = async () => readAll(await keysUnder('log:'));
+
+export const hasSetAside = async (): Promise<boolean> => (await keysUnder(ASIDE_PREFIX)).length > 0;
+
+/** Every stored value of the log exactly as it is, with any that a rescue set aside. */
+export async function rawDump(): Promise<string> {
+  const aside = await readAll(await keysUnder(ASIDE_PREFIX));
+  return JSON.stringify(Object.fromEntries([...(await readStoredLog()), ...aside]), null, 1);
+}
+
+/** A chunk's records. In one that was cut short, the flat records before the cut still read. */
+function recordsIn(text: string | undefined): unknown[] {
+  const whole = parseJson(text);
+  if (Array.isArray(whole)) return whole;
+  const cut = parseJson(text && `${text.slice(0, text.lastIndexOf('},{') + 1)}]`);
+  return Array.isArray(cut) ? cut : [];
+}
+
+function readableIn(texts: Map<string, string>): Log {
+  const index = indexSchema.safeParse(parseJson(texts.get(INDEX_KEY))).data;
+  const raw = upgrade(
+    {
+      settings: index?.settings,
+      ...byCollection((name) => {
+        const listed = index?.chunks[name]?.map(([key]) => key);
+        const found = [...texts.keys()].filter((key) => key.startsWith(`${CHUNK_PREFIX}${name}:`));
+        return (listed ?? found).flatMap((key) => recordsIn(texts.get(key)));
+      }),
+    },
+    index?.version ?? FORMAT_VERSION,
+  );
+  const collections = byCollection((name) => {
+    const records = (raw[name] as unknown[]).flatMap((r) => RECORDS[name].safeParse(r).data ?? []);
+    return [...new Map(records.map((record) => [record.id, record])).values()];
+  });
+  const settings = settingsSchema.safeParse(raw.settings).data ?? EMPTY_LOG.settings;
+  return dropOrphans({ ...collections, settings } as Log);
+}
+
+/** What a rescue would keep. */
+export const previewRescue = async (): Promise<Log> => readableIn(await readStoredLog());
+
+/** Copies a damaged log aside, where it stays, and carries on with the records that still read. */
+export const rescueLog = (): Promise<void> =>
+  withStorageLock(async () => {
+    const texts = await readStoredLog();
+    const indexText = texts.get(INDEX_KEY) ?? '';
+    refuseNewer(indexText);
+    const folder = `${ASIDE_PREFIX}${Date.now()}:`;
+    await AsyncStorage.multiSet([...texts].map(([key, text]) => [folder + key, text])).catch(
+      (error: unknown) => Promise.reject(asProblem(error, 'not-saved')),
+    );
+    await writeSnapshot(readableIn(texts), { ...BLANK, indexText });
+  });

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import { LIMITS } from '@/tank/limits';
+import { idSchema, instantSchema, nameSchema } from '@/tank/records';
+
+const noteSchema = z.string().max(LIMITS.noteLength);
+
+export const MAINTENANCE_TYPES = [
+  'tuneup',
+  'filter',
+  'nozzle',
+  'leak',
+  'inspection',
+  'other',
+] as const;
+
+export const maintenanceSchema = z.object({
+  id: idSchema,
+  tankId: idSchema,
+  date: instantSchema,
+  type: z.enum(MAINTENANCE_TYPES),
+  costCents: z.int().nonnegative().nullable(),
+  contactId: idSchema.nullable(),
+  notes: noteSchema,
+});
+export type MaintenanceRecord = z.infer<typeof maintenanceSchema>;
+
+export const contactSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  company: nameSchema,
+  phone: nameSchema,
+  note: noteSchema,
+});
+export type Contact = z.infer<typeof contactSchema>;

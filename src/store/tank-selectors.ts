@@ -1,0 +1,76 @@
+import type { Day } from '@contract/days';
+import { createSelector } from '@reduxjs/toolkit';
+
+import { currentMoment, localDay, type Moment } from '@/lib/local-time';
+import { forecastTank } from '@/tank/forecast';
+import { buildLedger } from '@/tank/ledger';
+import type { Tank } from '@/tank/records';
+import { EMPTY_WEATHER_CACHE, type Weather } from '@/tank/weather-cache';
+
+import { useAppSelector } from './hooks';
+import { selectFailure, selectHeld } from './remote';
+import type { AppState } from './store';
+import { weatherSource } from './weather-source';
+
+export const selectMoment = createSelector(
+  [(state: AppState) => state.session.clock],
+  ({ now }): Moment => ({ ...currentMoment(), now }),
+);
+
+export function selectToday(state: AppState): Day {
+  const { now, zone } = selectMoment(state);
+  return localDay(now, zone);
+}
+
+export const selectHasTanks = (state: AppState): boolean => state.log.tanks.length > 0;
+
+export const selectTank = (state: AppState, id: string | null | undefined): Tank | undefined =>
+  state.log.tanks.find((tank) => tank.id === id);
+
+const tankArgument = (_state: AppState, tank: Tank) => tank;
+
+const selectOwn = <T extends { tankId: string }>(all: (state: AppState) => readonly T[]) =>
+  createSelector([all, (_state: AppState, tank: Tank) => tank.id], (records, id) =>
+    records.filter((record) => record.tankId === id),
+  );
+
+export const selectDeliveries = selectOwn(({ log }) => log.deliveries);
+
+export const selectTankLog = createSelector(
+  [
+    tankArgument,
+    selectOwn(({ log }) => log.readings),
+    selectDeliveries,
+    selectOwn(({ log }) => log.omissions),
+  ],
+  (tank, readings, deliveries, omissions) => ({ tank, readings, deliveries, omissions }),
+);
+
+export const selectLedger = createSelector([selectTankLog], buildLedger);
+
+export const selectWeather = createSelector(
+  [
+    (state: AppState, { zip }: Tank) => selectHeld(state, weatherSource, zip),
+    (state: AppState, { zip }: Tank) => !!selectFailure(state, weatherSource, zip),
+  ],
+  (cache, lastFetchFailed): Weather => ({ cache: cache ?? EMPTY_WEATHER_CACHE, lastFetchFailed }),
+);
+
+/** The forecast's cache: it is worked out again when the entries, weather or clock change. */
+export const selectForecast = createSelector(
+  [selectLedger, selectWeather, selectMoment],
+  forecastTank,
+);
+
+/** The tank that the screens show. Only onboarding and the start-up gate run without one. */
+export function useActiveTank(): Tank {
+  const tank = useAppSelector(
+    (state) => selectTank(state, state.session.chosenTankId) ?? state.log.tanks[0],
+  );
+  if (!tank) throw new Error('This screen needs a tank.');
+  return tank;
+}
+
+/** `useForTank(selectForecast, tank)` */
+export const useForTank = <T>(select: (state: AppState, tank: Tank) => T, tank: Tank): T =>
+  useAppSelector((state) => select(state, tank));
