@@ -37,18 +37,21 @@ const inNode = (name, folders) => ({
   transformIgnorePatterns: [allBut(nodeModules)],
 });
 
+const onPhone = (name) => ({
+  displayName: name,
+  preset: 'jest-expo',
+  testMatch: [`<rootDir>/tests/${name}/**/*.test.{ts,tsx}`],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  moduleNameMapper: aliases,
+  transformIgnorePatterns: [allBut(appModules), ...expoPreset.transformIgnorePatterns.slice(1)],
+});
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
     inNode('node', ['unit', 'server']),
-    {
-      displayName: 'app',
-      preset: 'jest-expo',
-      testMatch: ['<rootDir>/tests/{app,platform}/**/*.test.{ts,tsx}'],
-      resolver: 'react-native-worklets/jest/resolver.js',
-      moduleNameMapper: aliases,
-      transformIgnorePatterns: [allBut(appModules), ...expoPreset.transformIgnorePatterns.slice(1)],
-    },
+    onPhone('platform'),
+    { ...onPhone('app'), setupFilesAfterEnv: ['<rootDir>/tests/support/app-edges.ts'] },
     inNode('browser', ['browser']),
     inNode('postgres', ['postgres']),
   ],

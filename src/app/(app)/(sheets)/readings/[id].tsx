@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ReadingSheet } from '@/features/readings/reading-sheet';
+
+export default function EditReadingRoute(): ReactElement {
+  return <ReadingSheet id={useLocalSearchParams<{ id: string }>().id} />;
+}

@@ -1,0 +1,1 @@
+export { ReadingSheet as default } from '@/features/readings/reading-sheet';

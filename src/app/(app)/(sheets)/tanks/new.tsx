@@ -1,0 +1,1 @@
+export { NewTankSheet as default } from '@/features/tanks/new-tank-sheet';

@@ -1,0 +1,99 @@
+import { currentMoment } from '@/lib/local-time';
+import { oneAtATime } from '@/lib/one-at-a-time';
+import { tankOfAlert } from '@/platform/alert-rules';
+import { notifier } from '@/platform/notifications';
+import type { PendingAlert } from '@/platform/notifier-types';
+import { put, together } from '@/storage/changes';
+import type { Change } from '@/storage/log-format';
+import { saveQuietly } from '@/store/log-actions';
+import { alertsFailed, alertsSettled, permissionLearned } from '@/store/session-slice';
+import type { AppState, Thunk } from '@/store/store';
+import { selectForecast } from '@/store/tank-selectors';
+import {
+  EMPTY_ALERT_MEMORY,
+  planAlerts,
+  soonestAlerts,
+  type AlertMemory,
+  type AlertPlan,
+} from '@/tank/alert-plan';
+import type { Tank } from '@/tank/records';
+
+const inTurn = oneAtATime();
+
+const memoryOf = ({ log }: AppState, tankId: string) =>
+  log.alertMemories.find(({ id }) => id === tankId)?.memory ?? EMPTY_ALERT_MEMORY;
+
+/** Without permission nothing will show, so nothing still to come may later count as given. */
+function silentPlan(memory: AlertMemory, now: number): AlertPlan {
+  const ifPast = (at: number | null) => (at !== null && at <= now ? at : null);
+  const [warningAt, thresholdAt] = [ifPast(memory.warningAt), ifPast(memory.thresholdAt)];
+  const isSame = warningAt === memory.warningAt && thresholdAt === memory.thresholdAt;
+  return {
+    scheduled: [],
+    immediate: [],
+    memory: isSame ? memory : { ...memory, warningAt, thresholdAt },
+  };
+}
+
+function planFor(state: AppState, tank: Tank): AlertPlan {
+  const memory = memoryOf(state, tank.id);
+  const moment = currentMoment();
+  if (state.session.alertPermission?.status !== 'granted') return silentPlan(memory, moment.now);
+  const extras = state.log.settings.extraReminders;
+  return planAlerts({ tank, forecast: selectForecast(state, tank), memory, extras, moment });
+}
+
+const isSameAlert = (a: PendingAlert, b: PendingAlert) =>
+  a.id === b.id && a.at === b.at && a.title === b.title && a.body === b.body;
+
+/** Makes the system hold exactly the tank's planned alerts, and gives those that are due. */
+async function carryOut(plan: AlertPlan, wanted: PendingAlert[], pending: PendingAlert[]) {
+  for (const { id } of pending) {
+    if (!wanted.some((alert) => alert.id === id)) await notifier.cancel(id);
+  }
+  for (const { id, title, body } of plan.immediate) await notifier.present(id, { title, body });
+  for (const alert of wanted) {
+    if (pending.some((held) => isSameAlert(held, alert))) continue;
+    await notifier.schedule(alert.id, new Date(alert.at), { title: alert.title, body: alert.body });
+  }
+}
+
+const remember =
+  (tankId: string, memory: AlertMemory): Change =>
+  (log) =>
+    log.tanks.some(({ id }) => id === tankId)
+      ? put('alertMemories', { id: tankId, tankId, memory })(log)
+      : log;
+
+const reconcileOnce = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+  dispatch(permissionLearned(await notifier.permission()));
+  // Another tab or the background task may have given an alert since this store last looked.
+  await dispatch(saveQuietly((log) => log));
+  const pending = await notifier.pending();
+  const state = getState();
+  const plans = new Map(state.log.tanks.map((tank) => [tank.id, planFor(state, tank)]));
+  const wanted = soonestAlerts([...plans.values()].flatMap((plan) => plan.scheduled));
+
+  for (const tankId of new Set(pending.map(({ id }) => tankOfAlert(id)))) {
+    if (!plans.has(tankId)) await notifier.cancelAll(tankId);
+  }
+
+  // A tank's memory is stored only once its alerts stand: a repeat is better than a miss.
+  const memories: Change[] = [];
+  const failures: unknown[] = [];
+  for (const [tankId, plan] of plans) {
+    const isOwn = ({ id }: PendingAlert) => tankOfAlert(id) === tankId;
+    try {
+      await carryOut(plan, wanted.filter(isOwn), pending.filter(isOwn));
+      if (plan.memory !== memoryOf(state, tankId)) memories.push(remember(tankId, plan.memory));
+    } catch (error) {
+      failures.push(error);
+    }
+  }
+  await dispatch(saveQuietly(together(...memories)));
+  dispatch(failures.length > 0 ? alertsFailed() : alertsSettled(await notifier.pending()));
+};
+
+/** Brings the phone's alerts into line with the forecasts. Runs never overlap, and never reject. */
+export const reconcileAlerts = (): Thunk<Promise<void>> => (dispatch) =>
+  inTurn(() => dispatch(reconcileOnce())).catch(() => void dispatch(alertsFailed()));

@@ -1,0 +1,19 @@
+import type { Moment } from '@/lib/local-time';
+import { counted, showDate, showPercent } from '@/lib/wording';
+import type { Reading, Tank } from '@/tank/records';
+
+/** The warning before a change that leaves later readings higher than the tank could have held. */
+export function impossibleReadingsText(
+  readings: readonly Reading[],
+  tank: Tank,
+  moment: Moment,
+): string | null {
+  const [first] = readings;
+  if (!first) return null;
+  const others = readings.length > 1 ? ` (and ${counted(readings.length - 1, 'other')})` : '';
+  return (
+    `Your ${showPercent(first.gallons, tank.capacityGal)} reading on ` +
+    `${showDate(first.takenAt, moment)}${others} would be more than the tank could have held. ` +
+    'That stretch would be marked in History and left out of the forecast.'
+  );
+}

@@ -1,0 +1,112 @@
+import { useMemo, type ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/banner';
+import { Card } from '@/components/ui/card';
+import { ListPage } from '@/components/ui/page';
+import { Pill } from '@/components/ui/pill';
+import { Row } from '@/components/ui/row';
+import { GroupHeading, GroupSlice } from '@/components/ui/row-group';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { Text } from '@/components/ui/text';
+import { Tile, Tiles } from '@/components/ui/tile';
+import { useLeaveOut } from '@/features/entries/use-leave-out';
+import { counted, showGallons, showNumber } from '@/lib/wording';
+import { useAppSelector } from '@/store/hooks';
+import { selectForecast, selectMoment, useActiveTank, useForTank } from '@/store/tank-selectors';
+import type { Forecast, ForecastSpan } from '@/tank/forecast-types';
+import type { Tank } from '@/tank/records';
+
+import { adviceWords, CONFIDENCE_LOOKS, LEFT_OUT_REASONS, showStretch } from './forecast-words';
+
+export function ForecastScreen(): ReactElement {
+  const tank = useActiveTank();
+  const forecast = useForTank(selectForecast, tank);
+  const spans = useMemo(() => [...forecast.spans].reverse(), [forecast]);
+  return (
+    <ListPage
+      title="How this was worked out"
+      over={tank.name}
+      data={spans}
+      keyExtractor={({ from }, index) => `${from} ${index}`}
+      renderItem={({ item, index }) => (
+        <GroupSlice first={index === 0} last={index === spans.length - 1}>
+          <SpanRow tankId={tank.id} span={item} />
+        </GroupSlice>
+      )}
+    >
+      {forecast.hasDates && <Method tank={tank} forecast={forecast} />}
+      <Banner
+        icon="lightbulb-on-outline"
+        title={forecast.advice ? 'What would raise confidence' : undefined}
+        text={adviceWords(forecast)}
+      />
+      {spans.length > 0 && (
+        <>
+          <GroupHeading
+            label="Spans between known levels"
+            aside={`${spans.filter(({ leftOut }) => !leftOut).length} of ${spans.length} used`}
+          />
+          <Text variant="small">Switch off a span with guests, a generator or a lost ticket.</Text>
+        </>
+      )}
+    </ListPage>
+  );
+}
+
+function Method({ tank, forecast }: { tank: Tank; forecast: Forecast }) {
+  const { kFactor, baseGalPerDay, fitError, margin, weatherDays } = forecast;
+  return (
+    <>
+      <Card label="Your use" aside={<Pill {...CONFIDENCE_LOOKS[forecast.confidence]} />}>
+        <Tiles>
+          <Tile
+            label="K-factor"
+            value={kFactor === null ? 'None' : showNumber(kFactor, 1)}
+            note={kFactor === null ? 'use does not follow the cold' : 'degree days a gallon'}
+          />
+          <Tile
+            label="Base use"
+            value={showGallons(baseGalPerDay, 2)}
+            note="a day in any weather"
+          />
+        </Tiles>
+        <Text variant="small">
+          A day that averages 35 °F has 30 degree days: 65 less its mean. Each day burns the base
+          use plus its degree days divided by K.
+          {fitError !== null &&
+            ` That matches your spans to within ${Math.round(100 * fitError)}%.`}
+        </Text>
+        <Text variant="small">
+          {`“As early as” assumes you burn ${Math.round(100 * margin)}% more than expected. “Order by” is ${counted(tank.leadDays, 'day')} before that, the tank’s delivery lead time.`}
+        </Text>
+      </Card>
+      <Card label={`Weather for ${tank.zip}`}>
+        <Tiles>
+          <Tile label="Observed" value={counted(weatherDays.observed, 'day')} />
+          <Tile label="Forecast" value={counted(weatherDays.forecast, 'day')} />
+          <Tile label="Typical" value={counted(weatherDays.normal, 'day')} />
+        </Tiles>
+        <Text variant="small">
+          Typical weather is the 1991–2020 normal for your area. It fills any missing day, and every
+          day after next week.
+        </Text>
+      </Card>
+    </>
+  );
+}
+
+function SpanRow({ tankId, span }: { tankId: string; span: ForecastSpan }) {
+  const moment = useAppSelector(selectMoment);
+  const { leaveOut, putBack } = useLeaveOut(tankId);
+  const { leftOut, gallons, residualGal, hdd } = span;
+  const row = {
+    title: showStretch(span, moment),
+    detail: `${showGallons(gallons)} used, ${showNumber(gallons - residualGal)} estimated · ${counted(Math.round(hdd), 'degree day')}`,
+    footer: leftOut && <Pill tone="warning" label={LEFT_OUT_REASONS[leftOut]} />,
+  };
+  if (leftOut === 'negative') return <Row {...row} detail={`${showGallons(-gallons)} too much`} />;
+  if (leftOut === 'odd') return <Row {...row} />;
+  return (
+    <SwitchRow {...row} on={!leftOut} onChange={(on) => (on ? putBack(span) : leaveOut(span))} />
+  );
+}

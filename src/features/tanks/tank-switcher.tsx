@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Chip, ChipStrip } from '@/components/ui/chip';
+import { useAsk } from '@/components/ui/question';
+import { toastWarning } from '@/components/ui/toast';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { chooseTank } from '@/store/log-actions';
+import { selectForecast, useActiveTank, useForTank } from '@/store/tank-selectors';
+import { needsOrder } from '@/features/forecast/forecast-words';
+import { LIMITS } from '@/tank/limits';
+import type { Tank } from '@/tank/records';
+
+/** Opens the sheet for a new tank, unless there is no room for one. */
+export function useAddTank(): () => void {
+  const count = useAppSelector(({ log }) => log.tanks.length);
+  return () =>
+    count < LIMITS.tanks
+      ? router.push('/tanks/new')
+      : toastWarning('Limit reached', `The app keeps up to ${LIMITS.tanks} tanks.`);
+}
+
+export function TankChips(): ReactElement {
+  const tanks = useAppSelector(({ log }) => log.tanks);
+  const active = useActiveTank();
+  return (
+    <ChipStrip label="Tanks">
+      {tanks.map((tank) => (
+        <TankChip key={tank.id} tank={tank} selected={tank === active} />
+      ))}
+      <Chip label="Add tank" icon="plus" onPress={useAddTank()} />
+    </ChipStrip>
+  );
+}
+
+/** A tank that needs fuel says so even while another is showing. */
+function TankChip({ tank, selected }: { tank: Tank; selected: boolean }) {
+  const dispatch = useAppDispatch();
+  const isDue = needsOrder(useForTank(selectForecast, tank)) && !selected;
+  return (
+    <Chip
+      label={isDue ? `${tank.name} · order now` : tank.name}
+      icon={isDue ? 'alert-outline' : undefined}
+      selected={selected}
+      onPress={() => dispatch(chooseTank(tank.id))}
+    />
+  );
+}
+
+/** The compact switcher beside a page's title. With one tank there is nothing to switch. */
+export function TankPill(): ReactElement | null {
+  const tanks = useAppSelector(({ log }) => log.tanks);
+  const active = useActiveTank();
+  const dispatch = useAppDispatch();
+  const ask = useAsk();
+  if (tanks.length < 2) return null;
+  const choose = async () => {
+    const id = await ask({
+      title: 'Which tank?',
+      answers: tanks.map((tank) => ({
+        label: tank.name,
+        value: tank.id,
+        look: tank === active ? 'filled' : 'tinted',
+      })),
+    });
+    if (id) dispatch(chooseTank(id));
+  };
+  return <Chip narrow label={active.name} icon="swap-horizontal" onPress={choose} />;
+}

@@ -1,0 +1,36 @@
+import { useAsk } from '@/components/ui/question';
+import { toast, toastWarning } from '@/components/ui/toast';
+import { counted } from '@/lib/wording';
+import { calendar } from '@/platform/calendar';
+import { drop, dropOrphans, together } from '@/storage/changes';
+import { useAppStore, useSave } from '@/store/hooks';
+import type { Tank } from '@/tank/records';
+
+/** Asks, then deletes a tank and all that belongs to it. Resolves true if it is gone. */
+export function useDeleteTank(): (tank: Tank) => Promise<boolean> {
+  const ask = useAsk();
+  const save = useSave();
+  const store = useAppStore();
+
+  return async (tank) => {
+    const { readings, deliveries, maintenance, reminders } = store.getState().log;
+    const count = (records: readonly { tankId: string }[]) =>
+      records.filter(({ tankId }) => tankId === tank.id).length;
+    const agreed = await ask({
+      title: `Delete ${tank.name}?`,
+      text:
+        `Its ${counted(count(readings), 'reading')}, ` +
+        `${counted(count(deliveries), 'delivery', 'deliveries')}, ` +
+        `${counted(count(maintenance), 'maintenance record')} and its alerts go with it. ` +
+        'This cannot be undone.',
+      answers: [{ label: 'Delete tank', value: true, look: 'danger' }],
+    });
+    if (!agreed) return false;
+
+    await save(together(drop('tanks', tank.id), dropOrphans));
+    const reminder = reminders.find(({ tankId }) => tankId === tank.id);
+    if (!reminder || (await calendar.remove(reminder.calendarEventId))) toast('Tank deleted');
+    else toastWarning('Tank deleted', 'Its reminder is still in your calendar. Delete it there.');
+    return true;
+  };
+}
