@@ -32,14 +32,14 @@ export const optionalRule = <T>(rule: z.ZodType<T, string>): z.ZodType<T | null,
     .transform((text) => text.trim() || null)
     .pipe(rule.nullable());
 
-/** Applies a rule that depends on other fields, reporting under `path`. Undefined if it fails. */
-export function applyRule<T>(
-  rule: z.ZodType<T, string>,
-  text: string,
+/** Applies a rule from inside a form's transform, reporting under `path`. Undefined if it fails. */
+export function applyRule<T, Typed>(
+  rule: z.ZodType<T, Typed>,
+  typed: Typed,
   path: string,
   context: z.RefinementCtx,
 ): T | undefined {
-  const { data, error } = rule.safeParse(text);
+  const { data, error } = rule.safeParse(typed);
   if (error) context.addIssue({ code: 'custom', path: [path], message: error.issues[0]?.message });
   return data;
 }

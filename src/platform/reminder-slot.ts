@@ -1,8 +1,8 @@
 import type { Day } from '@contract/days';
 
 import { currentMoment, instantOn, localDay } from '@/lib/local-time';
+import { MORNING_HOUR } from '@/tank/alert-plan';
 
-const MORNING_HOUR = 8;
 const QUARTER_HOUR_MS = 15 * 60_000;
 
 /**

@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { asProblem } from '@/lib/problems';
 import { withStorageLock } from '@/platform/storage-lock';
+import { LIMITS } from '@/tank/limits';
+import type { Tank } from '@/tank/records';
 
 import { dropOrphans } from './changes';
 import { CHUNK_PREFIX, INDEX_KEY, keysUnder, parseJson, readAll } from './key-values';
@@ -29,6 +31,36 @@ function recordsIn(text: string | undefined): unknown[] {
   return Array.isArray(cut) ? cut : [];
 }
 
+/**
+ * Entries outlive a tank whose own record is lost. Its stand-in has a ZIP with no weather, so that
+ * nothing is forecast until the user has put the details right.
+ */
+function withStandInTanks(log: Log): Log {
+  const lost = new Set(
+    [...log.readings, ...log.deliveries, ...log.maintenance].map((r) => r.tankId),
+  );
+  for (const { id } of log.tanks) lost.delete(id);
+  const standIns = [...lost].map((id): Tank => {
+    const most = [...log.readings, ...log.deliveries].reduce(
+      (gallons, entry) => (entry.tankId === id ? Math.max(gallons, entry.gallons) : gallons),
+      275,
+    );
+    return {
+      id,
+      name: 'Recovered tank',
+      fuel: 'oil',
+      capacityGal: Math.min(Math.ceil(most), LIMITS.capacityGal.max),
+      usableFraction: 1,
+      zip: '00000',
+      alertPct: 25,
+      createdAt: Date.now(),
+      leadDays: 3,
+      fullConfirmed: false,
+    };
+  });
+  return { ...log, tanks: [...log.tanks, ...standIns] };
+}
+
 function readableIn(texts: Map<string, string>): Log {
   const index = indexSchema.safeParse(parseJson(texts.get(INDEX_KEY))).data;
   const raw = upgrade(
@@ -47,7 +79,7 @@ function readableIn(texts: Map<string, string>): Log {
     return [...new Map(records.map((record) => [record.id, record])).values()];
   });
   const settings = settingsSchema.safeParse(raw.settings).data ?? EMPTY_LOG.settings;
-  return dropOrphans({ ...collections, settings } as Log);
+  return dropOrphans(withStandInTanks({ ...collections, settings } as Log));
 }
 
 /** What a rescue would keep. */

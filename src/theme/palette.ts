@@ -3,6 +3,8 @@ const light = {
   card: '#FFFFFF',
   inset: '#F1F5F9',
   border: '#E2E8F0',
+  /** The edge of what floats over cards. In the dark, a shadow cannot set it apart. */
+  floatingEdge: '#E2E8F0',
   outline: '#8190A5',
   text: '#0F172A',
   secondary: '#475569',
@@ -26,6 +28,7 @@ const dark: Palette = {
   card: '#1E293B',
   inset: '#334155',
   border: '#334155',
+  floatingEdge: '#64748B',
   outline: '#8190A5',
   text: '#F8FAFC',
   secondary: '#CBD5E1',

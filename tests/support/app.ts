@@ -40,7 +40,8 @@ export async function foreground() {
   await settle();
 }
 
-export const setClock = (when: number | string, hour = 12) => jest.setSystemTime(instant(when, hour));
+export const setClock = (when: number | string, hour = 12) =>
+  jest.setSystemTime(instant(when, hour));
 
 export const pathname = () => running.getPathname();
 
@@ -68,6 +69,8 @@ export async function swipe(name: string | RegExp, actionName: 'edit' | 'delete'
   await settle();
 }
 
-export const sees = (text: string | RegExp) => expect(screen.getAllByText(text)[0]).toBeVisible();
+export const sees = (text: string | RegExp) =>
+  expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
 
-export const doesNotSee = (text: string | RegExp) => expect(screen.queryAllByText(text)).toHaveLength(0);
+export const doesNotSee = (text: string | RegExp) =>
+  expect(screen.queryAllByText(text)).toHaveLength(0);

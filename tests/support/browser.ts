@@ -26,8 +26,15 @@ type PhoneOptions = BrowserContextOptions & {
 };
 
 /** A new browser profile the size of a phone, with the app open at `url`. */
-export async function openPhone(browser: Browser, url: string, { seed, now, ...options }: PhoneOptions = {}) {
-  const localStorage = Object.entries(seed ? storedValues(seed) : {}).map(([name, value]) => ({ name, value }));
+export async function openPhone(
+  browser: Browser,
+  url: string,
+  { seed, now, ...options }: PhoneOptions = {},
+) {
+  const localStorage = Object.entries(seed ? storedValues(seed) : {}).map(([name, value]) => ({
+    name,
+    value,
+  }));
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
     timezoneId: 'America/New_York',
@@ -59,7 +66,11 @@ export function drive(page: Page) {
     (['button', 'tab', 'radio', 'switch'] as const)
       .map((role) => page.getByRole(role, { name, exact: true }))
       .reduce((any, next) => any.or(next));
-  const field = (label: string) => page.getByLabel(label, { exact: true }).and(page.locator('input:visible, textarea:visible')).last();
+  const field = (label: string) =>
+    page
+      .getByLabel(label, { exact: true })
+      .and(page.locator('input:visible, textarea:visible'))
+      .last();
 
   return {
     page,
@@ -75,3 +86,16 @@ export function drive(page: Page) {
 }
 
 export type Phone = Awaited<ReturnType<typeof openPhone>>;
+
+/** Gives a test file one browser, and a new server for each test. */
+export function withBrowser(serverOptions: Parameters<typeof startWebServer>[0] = {}) {
+  const rig = {} as { browser: Browser; server: Awaited<ReturnType<typeof startWebServer>> };
+  beforeAll(async () => void (rig.browser = await launchChromium()));
+  beforeEach(async () => void (rig.server = await startWebServer(serverOptions)));
+  afterEach(async () => {
+    await Promise.all(rig.browser.contexts().map((context) => context.close()));
+    await rig.server.stop();
+  });
+  afterAll(() => rig.browser.close());
+  return rig;
+}

@@ -16,16 +16,18 @@ type Props = {
   icon?: IconName;
   /** Leaves room for a page's title beside it. */
   narrow?: boolean;
+  /** What a screen reader says, when the label alone is too little. */
+  spoken?: string;
 };
 
-export function Chip({ label, onPress, selected, icon, narrow }: Props): ReactElement {
+export function Chip({ label, onPress, selected, icon, narrow, spoken }: Props): ReactElement {
   const styles = useStyles();
   const ink = selected ? 'onFilled' : 'text';
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
-      aria-label={label}
+      aria-label={spoken ?? label}
       onPress={() => onPress()}
       style={[styles.target, narrow && styles.narrow]}
     >
@@ -77,7 +79,7 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: 'center',
     gap: SPACE.xs,
     minHeight: 38,
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACE.ms,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
     borderColor: palette.border,

@@ -114,7 +114,7 @@ const useStyles = themedStyles((palette) => ({
     maxHeight: '90%',
     borderRadius: RADIUS.bar,
     borderWidth: 1,
-    borderColor: palette.border,
+    borderColor: palette.floatingEdge,
     backgroundColor: palette.card,
   },
   content: { padding: SPACE.lg, paddingBottom: SPACE.ms, gap: SPACE.sm },

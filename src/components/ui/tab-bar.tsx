@@ -58,6 +58,7 @@ const useStyles = themedStyles((palette) => ({
     flexDirection: 'row',
     height: TAB_BAR_HEIGHT,
     borderRadius: RADIUS.bar,
+    borderColor: palette.floatingEdge,
     boxShadow: SHADOW.floating,
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },

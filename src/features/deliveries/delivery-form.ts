@@ -50,9 +50,9 @@ const typedSchema = z.object({
   gallons: z.string(),
   costMode: z.enum(['price', 'total']),
   cost: z.string(),
-  date: pastInstantRule,
+  date: z.custom<number>(),
   supplierId: z.string().nullable(),
-  supplierName: textRule(),
+  supplierName: z.string(),
   filledFull: z.boolean(),
   levelUnit: z.enum(['pct', 'gal']),
   levelAfter: z.string(),
@@ -63,7 +63,9 @@ export type CleanDelivery = Omit<Delivery, 'id' | 'tankId' | 'seq' | 'shared' | 
 
 export const deliveryFormSchema = (capacityGal: number): z.ZodType<CleanDelivery, TypedDelivery> =>
   typedSchema.transform((typed, context) => {
-    const { date, supplierId, supplierName, filledFull } = typed;
+    const { supplierId, filledFull } = typed;
+    const date = applyRule(pastInstantRule, typed.date, 'date', context) ?? z.NEVER;
+    const supplierName = applyRule(textRule(), typed.supplierName, 'supplierName', context) ?? '';
     const gallons = applyRule(gallonsRule, typed.gallons, 'gallons', context);
     const cost = applyRule(costRule(typed.costMode, gallons), typed.cost, 'cost', context);
     const levelAfterGal = filledFull

@@ -80,15 +80,16 @@ function Form({ edited, prefill }: { edited?: Delivery; prefill: DeliveryPrefill
             onSubmitEditing={saver.submit}
           />
         </Inline>
-        <ChipStrip label="Shortcuts" wrap>
+        <ChipStrip label="Shortcuts">
           {USUAL_ORDERS.filter((gallons) => gallons !== lastGallons).map((gallons) =>
             amountChip(gallons),
           )}
           {lastGallons !== undefined &&
-            amountChip(lastGallons, `Last: ${showNumber(lastGallons, 1)}`)}
+            amountChip(lastGallons, `Last ${showNumber(lastGallons, 1)}`)}
           <Chip
             icon="swap-horizontal"
-            label={costMode === 'price' ? 'Type total' : 'Type price'}
+            label={costMode === 'price' ? 'Total' : 'Price'}
+            spoken={costMode === 'price' ? 'Type the total instead' : 'Type the price instead'}
             onPress={figures.swapCostMode}
           />
         </ChipStrip>

@@ -31,7 +31,9 @@ export function SupplierPicker({ ledger }: { ledger: Ledger }): ReactElement {
   const chip = (choice: SupplierChoice) => (
     <Chip
       key={choice.name}
-      label={choice.sample ? `${choice.name} (sample)` : choice.name}
+      label={
+        choice.sample && !/sample/i.test(choice.name) ? `${choice.name} (sample)` : choice.name
+      }
       selected={isChosen(choice)}
       onPress={() => choose(isChosen(choice) ? { id: null, name: '' } : choice)}
     />

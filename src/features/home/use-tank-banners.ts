@@ -61,6 +61,17 @@ export function useTankBanners(tank: Tank, forecast: Forecast, moment: Moment): 
   const anomaly = anomalies.find(({ isLatest }) => isLatest);
 
   const banners: (BannerProps | null | undefined | false)[] = [
+    forecast.advice === 'set-zip' && {
+      tone: 'warning',
+      title: 'Check this tank’s details',
+      text: 'No weather is known for its ZIP, so nothing can be forecast.',
+      actions: [
+        {
+          label: 'Edit tank',
+          onPress: () => router.push({ pathname: '/tanks/[id]', params: { id: tank.id } }),
+        },
+      ],
+    },
     dueBanner(tank, forecast),
     anomaly && {
       tone: 'warning',

@@ -23,10 +23,10 @@ import { levelRule, typedLevel, type InputMode } from './level-entry';
 
 const formSchema = (capacityGal: number) =>
   z
-    .object({ mode: readingSchema.shape.inputMode, level: z.string(), takenAt: pastInstantRule })
+    .object({ mode: readingSchema.shape.inputMode, level: z.string(), takenAt: z.custom<number>() })
     .transform(({ mode, level, takenAt }, context) => ({
       inputMode: mode,
-      takenAt,
+      takenAt: applyRule(pastInstantRule, takenAt, 'takenAt', context) ?? z.NEVER,
       gallons: applyRule(levelRule(mode, capacityGal), level, 'level', context) ?? z.NEVER,
     }));
 

@@ -6,7 +6,7 @@ import { FormField, FormSegments } from '@/components/form/form-fields';
 import { Chip, ChipStrip } from '@/components/ui/chip';
 import { Fold } from '@/components/ui/fold';
 import { Column } from '@/components/ui/stacks';
-import { FUEL_NAMES, showGallons } from '@/lib/wording';
+import { FUEL_NAMES, showGallons, showNumber } from '@/lib/wording';
 
 import { DEFAULT_TANK_NAMES, defaultUsableText, type TypedTank } from './tank-form';
 
@@ -49,7 +49,8 @@ export function TankFields({ isNew }: { isNew: boolean }): ReactElement {
           {COMMON_SIZES[fuel].map((size) => (
             <Chip
               key={size}
-              label={showGallons(size)}
+              label={showNumber(size)}
+              spoken={showGallons(size)}
               selected={capacity === String(size)}
               onPress={() =>
                 setValue('capacity', String(size), {
