@@ -21,5 +21,7 @@ export const quoteSchema = z.object({
   fuel: fuelSchema,
   dollars: dollarsSchema,
   date: dateSchema,
+  /** The smallest order at this price. Without it, the supplier's own minimum holds. */
+  minGallons: z.number().positive().optional(),
 });
 export type Quote = z.infer<typeof quoteSchema>;

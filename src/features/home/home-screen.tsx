@@ -8,6 +8,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Inline } from '@/components/ui/stacks';
 import { Tile, Tiles } from '@/components/ui/tile';
 import { EntryRow } from '@/features/entries/entry-row';
+import { NearbyPriceTile } from '@/features/find-fuel/nearby-price-tile';
 import { ForecastCard } from '@/features/forecast/forecast-card';
 import { TankChips } from '@/features/tanks/tank-switcher';
 import { FUEL_NAMES, showGallons } from '@/lib/wording';
@@ -63,6 +64,7 @@ export function HomeScreen(): ReactElement {
           value={dailyBurnGal === null ? 'Not known yet' : showGallons(dailyBurnGal, 1)}
           note="over the last week"
         />
+        <NearbyPriceTile tank={tank} />
       </Tiles>
       {recent.length > 0 && (
         <RowGroup label="Latest entries">

@@ -1,0 +1,23 @@
+import type { Fuel } from '@contract/fuel';
+
+import { drop, dropWhere, put, together } from '@/storage/changes';
+import type { Dealer, Quote } from '@/storage/dealer-records';
+import type { Change } from '@/storage/log-format';
+import type { Seller } from '@/tank/ranking';
+
+export const asSeller = (dealer: Dealer): Seller => ({ ...dealer, own: true });
+
+export const isQuoteOf =
+  (supplierId: string, fuel: Fuel) =>
+  (quote: Quote): boolean =>
+    quote.supplierId === supplierId && quote.fuel === fuel;
+
+/** A supplier has one quote for each fuel: the latest. */
+export const putQuote = (quote: Quote): Change =>
+  together(dropWhere('quotes', isQuoteOf(quote.supplierId, quote.fuel)), put('quotes', quote));
+
+export const dropDealer = (id: string): Change =>
+  together(
+    drop('dealers', id),
+    dropWhere('quotes', ({ supplierId }) => supplierId === id),
+  );

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/banner';
+import { IconButton } from '@/components/ui/button';
+import { EmptyState, Waiting } from '@/components/ui/empty-state';
+import { Column, Inline } from '@/components/ui/stacks';
+import { Text } from '@/components/ui/text';
+import type { Moment } from '@/lib/local-time';
+import { counted, FUEL_NAMES, showWhen } from '@/lib/wording';
+
+import { FAILURE_WORDS, SAMPLE_NOTE } from './price-words';
+import type { Search } from './use-find-fuel';
+import type { useRanking } from './use-ranking';
+
+type Props = { list: ReturnType<typeof useRanking>; search: Search; moment: Moment };
+
+/** For a ZIP with no reply in hand. The user's own dealers may still follow. */
+function NoList({ list: { failure, loading, offers, reload } }: Props) {
+  if (loading || !failure) return <Waiting text="Looking up prices…" />;
+  const title = 'No saved prices for this ZIP';
+  const retry = { label: 'Try again', onPress: reload };
+  return offers.length > 0 ? (
+    <Banner
+      tone="warning"
+      icon="cloud-off-outline"
+      title={title}
+      text={`${FAILURE_WORDS[failure]} Only your own dealers are shown.`}
+      actions={[retry]}
+    />
+  ) : (
+    <EmptyState
+      icon="cloud-off-outline"
+      title={title}
+      text={FAILURE_WORDS[failure]}
+      action={retry}
+    />
+  );
+}
+
+/** How old the list is, and what it lacks. */
+export function ListStatus(props: Props): ReactElement {
+  const { list, search, moment } = props;
+  const { offers, listed, lastSupplierSync, loading, failure } = list;
+  if (!listed || lastSupplierSync === undefined) return <NoList {...props} />;
+
+  const asOf = `${counted(offers.length, 'supplier')} · as of ${showWhen(lastSupplierSync, moment)}`;
+  const kind = listed.length > 0 ? `${FUEL_NAMES[search.fuel].toLowerCase()} ` : '';
+  const noneListed = `No ${kind}suppliers listed for this ZIP yet.`;
+  return (
+    <Column gap="xs">
+      <Inline gap="none">
+        <Column grow>
+          <Text variant="small">{loading ? `${asOf} · updating…` : asOf}</Text>
+        </Column>
+        <IconButton icon="refresh" label="Refresh prices" ink="accent" onPress={list.reload} />
+      </Inline>
+      {failure && (
+        <Banner
+          tone="warning"
+          icon="cloud-off-outline"
+          text={`${FAILURE_WORDS[failure]} Showing the saved list.`}
+        />
+      )}
+      {offers.some(({ seller }) => seller.sample) && (
+        <Banner tone="secondary" icon="flask-outline" text={SAMPLE_NOTE} />
+      )}
+      {offers.length === 0 ? (
+        <EmptyState
+          icon="map-marker-question-outline"
+          title={noneListed}
+          text="Add the dealers you know and note their quotes to compare them here."
+        />
+      ) : (
+        offers.every(({ seller }) => seller.own) && <Banner tone="secondary" text={noneListed} />
+      )}
+    </Column>
+  );
+}
