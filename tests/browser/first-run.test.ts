@@ -76,7 +76,29 @@ test('the browser’s Back button does not drop what was typed', async () => {
   const phone = await openPhone(rig.browser, rig.server.url, { now, seed: {} });
   await phone.tap('Add Delivery');
   await phone.type('Gallons', '150');
-  await phone.page.goBack();
+  await phone.page.evaluate('history.back()');
   await phone.tap('Keep editing');
   expect(await phone.field('Gallons').inputValue()).toBe('150');
+
+  await phone.page.evaluate('history.back()');
+  await phone.tap('Discard');
+  await phone.page.waitForURL(`${rig.server.url}/`);
+  await phone.tap('Add Reading');
+});
+
+test('a blocked reading saves after its missing delivery is added over it', async () => {
+  const seed = { readings: [aReading('2027-01-14', 100)] };
+  const phone = await openPhone(rig.browser, rig.server.url, { now, seed });
+  await phone.tap('Add Reading');
+  await phone.type('Level', '240');
+  await phone.tap(/^Save reading/);
+  await phone.tap('Add the missing delivery');
+  await phone.type('Gallons', '150');
+  await phone.type('Price per gallon', '3.49');
+  await phone.tap(/^Save delivery/);
+  await phone.page.waitForURL('**/readings/new');
+  await phone.tap(/^Save reading/);
+  await phone.sees('240 of 275 gal');
+  await phone.page.waitForURL(`${rig.server.url}/`);
+  expect(phone.complaints).toEqual([]);
 });

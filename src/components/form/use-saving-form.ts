@@ -1,13 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation, usePathname } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { ZodType } from 'zod';
 
 import { goBack } from '@/components/ui/go-back';
 import { useAsk } from '@/components/ui/question';
 import { asProblem, type Problem } from '@/lib/problems';
+import { catchBrowserBack } from '@/platform/browser-back';
 
 type Options<Typed extends FieldValues, Clean> = {
   schema: ZodType<Clean, Typed>;
@@ -51,6 +52,10 @@ export function useSavingForm<Typed extends FieldValues, Clean>(
       }));
     if (mayLeave) navigation.dispatch(data.action);
   });
+
+  const here = usePathname();
+  const isGuarded = useIsFocused() && form.formState.isDirty;
+  useEffect(() => (isGuarded ? catchBrowserBack(here, goBack) : undefined), [isGuarded, here]);
 
   const finish = (next: () => void) => {
     stage.current = 'done';
