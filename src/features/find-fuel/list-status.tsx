@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import type { Moment } from '@/lib/local-time';
 import { counted, FUEL_NAMES, showWhen } from '@/lib/wording';
 
-import { FAILURE_WORDS, SAMPLE_NOTE } from './price-words';
+import { FailureBanner, SampleBanner, Unreachable } from './list-notices';
 import type { Search } from './use-find-fuel';
 import type { useRanking } from './use-ranking';
 
@@ -17,23 +17,10 @@ type Props = { list: ReturnType<typeof useRanking>; search: Search; moment: Mome
 /** For a ZIP with no reply in hand. The user's own dealers may still follow. */
 function NoList({ list: { failure, loading, offers, reload } }: Props) {
   if (loading || !failure) return <Waiting text="Looking up prices…" />;
-  const title = 'No saved prices for this ZIP';
-  const retry = { label: 'Try again', onPress: reload };
   return offers.length > 0 ? (
-    <Banner
-      tone="warning"
-      icon="cloud-off-outline"
-      title={title}
-      text={`${FAILURE_WORDS[failure]} Only your own dealers are shown.`}
-      actions={[retry]}
-    />
+    <FailureBanner failure={failure} shown="Only your own dealers are shown." retry={reload} />
   ) : (
-    <EmptyState
-      icon="cloud-off-outline"
-      title={title}
-      text={FAILURE_WORDS[failure]}
-      action={retry}
-    />
+    <Unreachable title="No saved prices for this ZIP" failure={failure} retry={reload} />
   );
 }
 
@@ -54,16 +41,8 @@ export function ListStatus(props: Props): ReactElement {
         </Column>
         <IconButton icon="refresh" label="Refresh prices" ink="accent" onPress={list.reload} />
       </Inline>
-      {failure && (
-        <Banner
-          tone="warning"
-          icon="cloud-off-outline"
-          text={`${FAILURE_WORDS[failure]} Showing the saved list.`}
-        />
-      )}
-      {offers.some(({ seller }) => seller.sample) && (
-        <Banner tone="secondary" icon="flask-outline" text={SAMPLE_NOTE} />
-      )}
+      {failure && <FailureBanner failure={failure} shown="Showing the saved list." />}
+      {offers.some(({ seller }) => seller.sample) && <SampleBanner />}
       {offers.length === 0 ? (
         <EmptyState
           icon="map-marker-question-outline"

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { SupplierScreen } from '@/features/suppliers/supplier-screen';
+import type { SupplierLink } from '@/features/suppliers/use-seller';
+
+export default function SupplierRoute(): ReactElement {
+  return <SupplierScreen link={useLocalSearchParams<SupplierLink>()} />;
+}

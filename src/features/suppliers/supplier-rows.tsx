@@ -1,0 +1,95 @@
+import { dayOfDate, type Day } from '@contract/days';
+import { displayPhone } from '@contract/links';
+import { isPriceCurrent } from '@contract/prices';
+import type { ReactElement } from 'react';
+
+import { IconButton } from '@/components/ui/button';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Row } from '@/components/ui/row';
+import { RowGroup } from '@/components/ui/row-group';
+import { toast, toastProblem } from '@/components/ui/toast';
+import type { Moment } from '@/lib/local-time';
+import { showCents, showPrice } from '@/lib/money';
+import { showDate, showDay, showGallons } from '@/lib/wording';
+import { copyText } from '@/platform/links';
+import type { Quote } from '@/storage/dealer-records';
+import { costCents } from '@/tank/costs';
+import type { Seller } from '@/tank/ranking';
+import type { Delivery } from '@/tank/records';
+
+const SHOWN_DELIVERIES = 10;
+
+function CopyRow({ icon, title, text }: { icon: IconName; title: string; text: string }) {
+  return (
+    <Row
+      icon={icon}
+      title={title}
+      detail={text}
+      mark={<Icon name="content-copy" />}
+      access={{ 'aria-label': `Copy ${title.toLowerCase()}, ${text}` }}
+      onPress={() => copyText(text).then(() => toast(`${title} copied`), toastProblem)}
+    />
+  );
+}
+
+export function ContactRows({ seller }: { seller: Seller }): ReactElement | null {
+  const { phone, web, zipPrefixes = [], zips = [] } = seller;
+  if (!phone && !web && zipPrefixes.length === 0) return null;
+  return (
+    <RowGroup label="Contact">
+      {!!phone && <CopyRow icon="phone-outline" title="Phone" text={displayPhone(phone)} />}
+      {!!web && <CopyRow icon="web" title="Website" text={web} />}
+      {zipPrefixes.length > 0 && (
+        <Row
+          icon="map-marker-outline"
+          title="Delivers to"
+          detail={`${zips.length > 0 ? 'Some ZIP' : 'ZIP'} codes starting ${zipPrefixes.join(', ')}`}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+type QuoteProps = { quote: Quote; today: Day; onRemove: () => void };
+
+export function QuoteRow({ quote, today, onRemove }: QuoteProps): ReactElement {
+  const notes = [
+    showDay(dayOfDate(quote.date), today),
+    quote.minGallons && `${showGallons(quote.minGallons, 1)} or more`,
+    !isPriceCurrent(quote.date, today) && 'out of date',
+  ];
+  return (
+    <Row
+      icon="tag-outline"
+      title={`You were quoted ${showPrice(quote.dollars)}`}
+      detail={notes.filter(Boolean).join(' · ')}
+      control={<IconButton icon="trash-can-outline" label="Remove quote" onPress={onRemove} />}
+    />
+  );
+}
+
+type DeliveriesProps = { deliveries: readonly Delivery[]; moment: Moment };
+
+export function PastDeliveries({ deliveries, moment }: DeliveriesProps): ReactElement | null {
+  if (deliveries.length === 0) return null;
+  const label =
+    deliveries.length > SHOWN_DELIVERIES
+      ? `Your last ${SHOWN_DELIVERIES} of ${deliveries.length} deliveries`
+      : 'Your deliveries';
+  return (
+    <RowGroup label={label}>
+      {deliveries.slice(0, SHOWN_DELIVERIES).map((delivery) => {
+        const cost = costCents(delivery);
+        return (
+          <Row
+            key={delivery.id}
+            title={showDate(delivery.date, moment)}
+            detail={showGallons(delivery.gallons, 1)}
+            value={delivery.ticketPrice ? `${showPrice(delivery.ticketPrice)}/gal` : 'No price'}
+            valueDetail={cost === null ? undefined : showCents(cost)}
+          />
+        );
+      })}
+    </RowGroup>
+  );
+}
