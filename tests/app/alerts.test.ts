@@ -133,6 +133,17 @@ describe('with permission', () => {
     expect(schedule()[0] < before).toBe(true);
   });
 
+  test('an alert that the phone is late with is given at once, not cancelled', async () => {
+    await launch(tankDueIn(20));
+    await quit();
+    fakeNotifier.doze();
+    setClock('2027-01-19', 9);
+    await refreshWhileClosed();
+    await refreshWhileClosed();
+    expect(shown()).toEqual(['Basement tank runs low in about 7 days']);
+    expect(schedule()).toEqual(['2027-01-26 08:00']);
+  });
+
   test('a tap opens that tank', async () => {
     await launch({ tanks: [aTank(), aTank({ id: 'cabin', name: 'Cabin', fuel: 'kerosene' })] });
     await tap('Alerts');

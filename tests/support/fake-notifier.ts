@@ -16,6 +16,7 @@ const fresh = () => ({
   permission: permissionOf('undetermined'),
   answer: permissionOf('granted'),
   worksWhenClosed: true,
+  isDozing: false,
   listeners: new Set<(tankId: string) => void>(),
   unheardTap: null as string | null,
 });
@@ -31,6 +32,7 @@ function show(id: string, { title, body }: AlertText) {
 }
 
 function fireDue() {
+  if (state.isDozing) return;
   for (const alert of soonestFirst(state.scheduled.values())) {
     if (alert.at <= Date.now()) show(alert.id, alert);
   }
@@ -104,6 +106,10 @@ export const fakeNotifier = {
   },
   setWorksWhenClosed(worksWhenClosed: boolean) {
     state.worksWhenClosed = worksWhenClosed;
+  },
+  /** From now on, scheduled alerts stay pending past their time, as on a dozing Android phone. */
+  doze() {
+    state.isDozing = true;
   },
   /** Alerts still to fire, soonest first. */
   scheduled() {

@@ -23,22 +23,23 @@ const inTurn = oneAtATime();
 const memoryOf = ({ log }: AppState, tankId: string) =>
   log.alertMemories.find(({ id }) => id === tankId)?.memory ?? EMPTY_ALERT_MEMORY;
 
-/** Without permission nothing will show, so nothing still to come may later count as given. */
-function silentPlan(memory: AlertMemory, now: number): AlertPlan {
-  const ifPast = (at: number | null) => (at !== null && at <= now ? at : null);
-  const [warningAt, thresholdAt] = [ifPast(memory.warningAt), ifPast(memory.thresholdAt)];
+/** The plan takes a remembered time that has passed for an alert that the user has had. */
+function forget(memory: AlertMemory, isUnseen: (at: number) => boolean): AlertMemory {
+  const kept = (at: number | null) => (at !== null && isUnseen(at) ? null : at);
+  const [warningAt, thresholdAt] = [kept(memory.warningAt), kept(memory.thresholdAt)];
   const isSame = warningAt === memory.warningAt && thresholdAt === memory.thresholdAt;
-  return {
-    scheduled: [],
-    immediate: [],
-    memory: isSame ? memory : { ...memory, warningAt, thresholdAt },
-  };
+  return isSame ? memory : { ...memory, warningAt, thresholdAt };
 }
 
-function planFor(state: AppState, tank: Tank): AlertPlan {
-  const memory = memoryOf(state, tank.id);
+function planFor(state: AppState, tank: Tank, pending: PendingAlert[]): AlertPlan {
   const moment = currentMoment();
-  if (state.session.alertPermission?.status !== 'granted') return silentPlan(memory, moment.now);
+  // Android fires late while it dozes, and not at all after a force stop.
+  const isOverdue = (at: number) =>
+    at <= moment.now && pending.some((held) => held.at === at && tankOfAlert(held.id) === tank.id);
+  const memory = forget(memoryOf(state, tank.id), isOverdue);
+  if (state.session.alertPermission?.status !== 'granted') {
+    return { scheduled: [], immediate: [], memory: forget(memory, (at) => at > moment.now) };
+  }
   const extras = state.log.settings.extraReminders;
   return planAlerts({ tank, forecast: selectForecast(state, tank), memory, extras, moment });
 }
@@ -71,7 +72,7 @@ const reconcileOnce = (): Thunk<Promise<void>> => async (dispatch, getState) => 
   await dispatch(saveQuietly((log) => log));
   const pending = await notifier.pending();
   const state = getState();
-  const plans = new Map(state.log.tanks.map((tank) => [tank.id, planFor(state, tank)]));
+  const plans = new Map(state.log.tanks.map((tank) => [tank.id, planFor(state, tank, pending)]));
   const wanted = soonestAlerts([...plans.values()].flatMap((plan) => plan.scheduled));
 
   for (const tankId of new Set(pending.map(({ id }) => tankOfAlert(id)))) {
