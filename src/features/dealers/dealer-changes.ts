@@ -1,5 +1,8 @@
+import { dateOfDay } from '@contract/days';
 import type { Fuel } from '@contract/fuel';
 
+import { currentMoment, localDay } from '@/lib/local-time';
+import { newId } from '@/platform/ids';
 import { drop, dropWhere, put, together } from '@/storage/changes';
 import type { Dealer, Quote } from '@/storage/dealer-records';
 import type { Change } from '@/storage/log-format';
@@ -15,6 +18,11 @@ export const isQuoteOf =
 /** A supplier has one quote for each fuel: the latest. */
 export const putQuote = (quote: Quote): Change =>
   together(dropWhere('quotes', isQuoteOf(quote.supplierId, quote.fuel)), put('quotes', quote));
+
+export function putTodaysQuote(quoted: Omit<Quote, 'id' | 'date'>): Change {
+  const { now, zone } = currentMoment();
+  return putQuote({ id: newId(), date: dateOfDay(localDay(now, zone)), ...quoted });
+}
 
 export const dropDealer = (id: string): Change =>
   together(

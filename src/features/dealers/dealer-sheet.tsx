@@ -1,4 +1,3 @@
-import { dateOfDay } from '@contract/days';
 import { FUELS, fuelSchema, type Fuel } from '@contract/fuel';
 import { toE164 } from '@contract/links';
 import { useState, type ReactElement } from 'react';
@@ -19,11 +18,10 @@ import { newId } from '@/platform/ids';
 import { put, together } from '@/storage/changes';
 import type { Dealer } from '@/storage/dealer-records';
 import { useAppSelector, useSave } from '@/store/hooks';
-import { selectToday } from '@/store/tank-selectors';
 import { useOpenedRecord } from '@/store/use-opened-record';
 import { nameKey } from '@/tank/costs';
 
-import { putQuote } from './dealer-changes';
+import { putTodaysQuote } from './dealer-changes';
 
 const dealerFormSchema = (others: readonly Dealer[], quotedFuel: Fuel) =>
   z
@@ -54,7 +52,6 @@ export function DealerSheet({ id, fuel }: { id?: string; fuel?: string }): React
 
 function Form({ edited, fuel }: { edited?: Dealer; fuel: Fuel }) {
   const save = useSave();
-  const today = useAppSelector(selectToday);
   const dealers = useAppSelector(({ log }) => log.dealers);
   const [id] = useState(() => edited?.id ?? newId());
   const others = dealers.filter((dealer) => dealer.id !== id);
@@ -67,9 +64,11 @@ function Form({ edited, fuel }: { edited?: Dealer; fuel: Fuel }) {
       price: '',
     },
     async save({ price: dollars, ...dealer }) {
-      const quote = { id: newId(), supplierId: id, fuel, date: dateOfDay(today) };
       await save(
-        together(put('dealers', { id, ...dealer }), !!dollars && putQuote({ ...quote, dollars })),
+        together(
+          put('dealers', { id, ...dealer }),
+          !!dollars && putTodaysQuote({ supplierId: id, fuel, dollars }),
+        ),
       );
       toast('Dealer saved');
       return true;

@@ -1,4 +1,3 @@
-import { dateOfDay } from '@contract/days';
 import { fuelSchema } from '@contract/fuel';
 import { PRICE_LIFE_DAYS } from '@contract/prices';
 import type { ReactElement } from 'react';
@@ -14,12 +13,10 @@ import { gallonsRule } from '@/features/deliveries/delivery-form';
 import { optionalRule, priceRule } from '@/lib/form-rules';
 import { showPrice } from '@/lib/money';
 import { FUEL_NAMES } from '@/lib/wording';
-import { newId } from '@/platform/ids';
-import { useAppSelector, useSave } from '@/store/hooks';
-import { selectToday } from '@/store/tank-selectors';
+import { useSave } from '@/store/hooks';
 import { idSchema, nameSchema } from '@/tank/records';
 
-import { putQuote } from './dealer-changes';
+import { putTodaysQuote } from './dealer-changes';
 
 const subjectSchema = z.object({ supplierId: idSchema, name: nameSchema, fuel: fuelSchema });
 
@@ -34,13 +31,13 @@ export function QuoteSheet({ params }: { params: unknown }): ReactElement {
 
 function Form({ supplierId, name, fuel }: z.infer<typeof subjectSchema>) {
   const save = useSave();
-  const date = dateOfDay(useAppSelector(selectToday));
   const saver = useSavingForm({
     schema: quoteFormSchema,
     defaults: { dollars: '', minGallons: '' },
     async save({ dollars, minGallons }) {
-      const quote = { id: newId(), supplierId, fuel, dollars, date };
-      await save(putQuote(minGallons === null ? quote : { ...quote, minGallons }));
+      await save(
+        putTodaysQuote({ supplierId, fuel, dollars, minGallons: minGallons ?? undefined }),
+      );
       toast('Quote saved');
       return true;
     },

@@ -9,7 +9,7 @@ import { callSeller, canCall } from '@/features/suppliers/call-button';
 import type { Moment } from '@/lib/local-time';
 import { showCents, showPrice } from '@/lib/money';
 import { showDate } from '@/lib/wording';
-import { savingCents, type PricedOffer, type Ranking } from '@/tank/ranking';
+import { savingCents, type PricedOffer, type Ranking, type Standing } from '@/tank/ranking';
 
 import { OfferPills } from './offer-pills';
 import { showComparison, showOrderTotal } from './price-words';
@@ -17,7 +17,7 @@ import type { PaidPrice } from './use-find-fuel';
 
 type Props = {
   offer: PricedOffer;
-  median: Ranking['median'];
+  ranking: Ranking;
   paid: PaidPrice | null;
   gallons: number;
   today: Day;
@@ -25,21 +25,25 @@ type Props = {
   onOpen: () => void;
 };
 
-function comparisons({ offer: { price }, median, paid, gallons, moment }: Props): string[] {
-  const isSample = price.source === 'sample';
+/** Says what it is the lowest of, whenever another group may show a lower figure. */
+function titleOf({ offer, ranking: { offers } }: Props): string {
+  const lists = (group: Standing) => offers.some(({ standing }) => standing === group);
+  if (offer.standing === 'sample') return 'Lowest sample price';
+  if (lists('sample')) return 'Lowest real price';
+  return lists('lapsed') ? 'Lowest current price' : 'Lowest price';
+}
+
+function comparisons({ offer: { price }, ranking: { median }, paid, gallons, moment }: Props) {
   const lines = [];
   const saving = median ? savingCents(gallons, price.dollars, median.dollars) : 0;
   if (median && saving > 0) {
-    const name = isSample ? 'sample median' : 'median';
-    lines.push(`Saves ${showCents(saving)} against the ${name} of ${showPrice(median.dollars)}.`);
+    lines.push(`Saves ${showCents(saving)} on the ${showPrice(median.dollars)} median`);
   }
   if (paid) {
-    lines.push(
-      `This ${isSample ? 'sample price' : 'price'} is ${showComparison(price.dollars, paid.dollars)} ` +
-        `your last (${showPrice(paid.dollars)} on ${showDate(paid.at, moment)}).`,
-    );
+    const change = showComparison(price.dollars, paid.dollars);
+    lines.push(`${change} you paid on ${showDate(paid.at, moment)}`);
   }
-  return lines;
+  return price.source === 'sample' ? lines.map((line) => `${line} (sample)`) : lines;
 }
 
 export function CheapestCard(props: Props): ReactElement {
@@ -47,7 +51,7 @@ export function CheapestCard(props: Props): ReactElement {
   const { seller, price } = offer;
   const lines = comparisons(props);
   return (
-    <Card tone="good" label={price.source === 'sample' ? 'Lowest sample price' : 'Lowest price'}>
+    <Card tone="good" label={titleOf(props)}>
       <Column gap="xs">
         <Text variant="section">{seller.name}</Text>
         <Inline spread wrap gap="xs">

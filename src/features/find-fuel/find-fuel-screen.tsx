@@ -33,11 +33,13 @@ export function FindFuelScreen({ visit }: { visit?: string }): ReactElement {
 function PriceList() {
   const { search, list, room, paid, moment, pull } = useFindFuel();
   const { zip, fuel, gallons } = search;
-  const { offers, cheapest, median, today } = list;
+  const { offers, cheapest, today } = list;
   const rows = zip === null ? [] : offers.slice(cheapest ? 1 : 0);
 
   const open = ({ seller: { id } }: Offer) =>
     router.push({ pathname: '/suppliers/[id]', params: { id, zip, fuel, gallons } });
+
+  const addDealer = () => router.push({ pathname: '/dealers/new', params: { fuel } });
 
   const renderRow: ListRenderItem<Offer> = ({ item, index }) => {
     const first = rows[index - 1]?.standing !== item.standing;
@@ -74,7 +76,7 @@ function PriceList() {
             icon="store-plus-outline"
             title="Add your own dealer"
             detail="Compare a price you were quoted"
-            onPress={() => router.push({ pathname: '/dealers/new', params: { fuel } })}
+            onPress={addDealer}
           />
           <Row
             chevron
@@ -96,10 +98,11 @@ function PriceList() {
         />
       ) : (
         <>
-          <ListStatus list={list} search={search} moment={moment} />
+          <ListStatus list={list} search={search} moment={moment} onAddDealer={addDealer} />
           {cheapest && (
             <CheapestCard
-              {...{ median, paid, gallons, today, moment }}
+              {...{ paid, gallons, today, moment }}
+              ranking={list}
               offer={cheapest}
               onOpen={() => open(cheapest)}
             />

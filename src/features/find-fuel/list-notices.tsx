@@ -4,6 +4,8 @@ import { Banner } from '@/components/ui/banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import type { FailureKind } from '@/store/remote-slice';
 
+import { SAMPLE_NOTE } from './price-words';
+
 const FAILURE_WORDS: Record<FailureKind, string> = {
   offline: 'You’re offline, or the price server can’t be reached.',
   timeout: 'The price server took too long to answer.',
@@ -43,11 +45,5 @@ export function Unreachable({ title, failure, retry }: Props & { title: string }
 }
 
 export function SampleBanner(): ReactElement {
-  return (
-    <Banner
-      tone="secondary"
-      icon="flask-outline"
-      text="Sample suppliers and their prices are invented."
-    />
-  );
+  return <Banner tone="secondary" icon="flask-outline" text={SAMPLE_NOTE} />;
 }

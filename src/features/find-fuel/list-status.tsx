@@ -8,11 +8,17 @@ import { Text } from '@/components/ui/text';
 import type { Moment } from '@/lib/local-time';
 import { counted, FUEL_NAMES, showWhen } from '@/lib/wording';
 
-import { FailureBanner, SampleBanner, Unreachable } from './list-notices';
+import { FailureBanner, Unreachable } from './list-notices';
+import { SAMPLE_NOTE } from './price-words';
 import type { Search } from './use-find-fuel';
 import type { useRanking } from './use-ranking';
 
-type Props = { list: ReturnType<typeof useRanking>; search: Search; moment: Moment };
+type Props = {
+  list: ReturnType<typeof useRanking>;
+  search: Search;
+  moment: Moment;
+  onAddDealer: () => void;
+};
 
 /** For a ZIP with no reply in hand. The user's own dealers may still follow. */
 function NoList({ list: { failure, loading, offers, reload } }: Props) {
@@ -36,13 +42,21 @@ export function ListStatus(props: Props): ReactElement {
   return (
     <Column gap="xs">
       <Inline gap="none">
-        <Column grow>
+        <Column grow gap="none">
           <Text variant="small">{loading ? `${asOf} · updating…` : asOf}</Text>
+          {offers.some(({ seller }) => seller.sample) && (
+            <Text variant="smallStrong">{SAMPLE_NOTE}</Text>
+          )}
         </Column>
+        <IconButton
+          icon="store-plus-outline"
+          label="Add a dealer"
+          ink="accent"
+          onPress={props.onAddDealer}
+        />
         <IconButton icon="refresh" label="Refresh prices" ink="accent" onPress={list.reload} />
       </Inline>
       {failure && <FailureBanner failure={failure} shown="Showing the saved list." />}
-      {offers.some(({ seller }) => seller.sample) && <SampleBanner />}
       {offers.length === 0 ? (
         <EmptyState
           icon="map-marker-question-outline"

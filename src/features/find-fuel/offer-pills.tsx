@@ -16,7 +16,7 @@ export function OfferPills({ seller, price, today }: Props): ReactElement {
     <>
       {seller.sample && <Pill label="Sample" tone="warning" icon="flask-outline" />}
       {price?.source === 'quote' && <Pill label="Your quote" tone="accent" />}
-      {seller.own && <Pill label="Your dealer" />}
+      {seller.own && !price && <Pill label="Your dealer" />}
       {!!priceDay && <Pill label={priceDay} tone="warning" icon="clock-outline" />}
       {seller.cod && <Pill label="COD" />}
       {isVerified && <Pill label="Verified" icon="check-decagram-outline" />}

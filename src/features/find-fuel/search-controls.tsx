@@ -1,11 +1,12 @@
 import { HEADLINE_GALLONS } from '@contract/prices';
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/ui/banner';
 import { Chip, ChipStrip } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
+import { Icon } from '@/components/ui/icon';
 import { Segments } from '@/components/ui/segments';
 import { Column, Inline } from '@/components/ui/stacks';
+import { Text } from '@/components/ui/text';
 import { FUEL_OPTIONS } from '@/features/tanks/tank-fields';
 import { showGallons } from '@/lib/wording';
 
@@ -13,11 +14,18 @@ import type { Room, Search } from './use-find-fuel';
 
 const ORDER_SIZES = [100, HEADLINE_GALLONS, 200];
 
-function overflowWords({ tankName, gallons, isEstimate }: Room, ordered: number) {
-  const order = showGallons(ordered, 1);
-  return isEstimate
-    ? `${order} won’t fit yet. ${tankName} has room for about ${showGallons(gallons)}.`
-    : `${order} won’t fit. ${tankName} holds ${showGallons(gallons)}.`;
+function OverflowNote({ tankName, gallons, isEstimate }: Room) {
+  const limit = isEstimate ? 'has room for about' : 'holds';
+  return (
+    <Inline gap="xs">
+      <Icon name="alert-outline" ink="warning" size={18} />
+      <Column grow>
+        <Text variant="small" ink="warning" role="alert">
+          {`Won’t fit: ${tankName ?? 'the tank'} ${limit} ${showGallons(gallons)}.`}
+        </Text>
+      </Column>
+    </Inline>
+  );
 }
 
 export function SearchControls({ search, room }: { search: Search; room?: Room }): ReactElement {
@@ -63,9 +71,7 @@ export function SearchControls({ search, room }: { search: Search; room?: Room }
             />
           ))}
         </ChipStrip>
-        {room && gallons > room.gallons && (
-          <Banner tone="warning" text={overflowWords(room, gallons)} />
-        )}
+        {room && !gallonsError && gallons > room.gallons && <OverflowNote {...room} />}
       </Column>
     </Column>
   );

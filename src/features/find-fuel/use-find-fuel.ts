@@ -49,8 +49,8 @@ function useSearch() {
 
 export type Search = ReturnType<typeof useSearch>;
 
-/** How much a tank takes. Until a level is known, that is all that it holds. */
-export type Room = { tankName: string; gallons: number; isEstimate: boolean };
+/** How much a tank takes: until a level is known, all that it holds. An only tank needs no name. */
+export type Room = { tankName: string | null; gallons: number; isEstimate: boolean };
 
 export function useFindFuel() {
   const search = useSearch();
@@ -58,10 +58,11 @@ export function useFindFuel() {
   const tank = useFuelTank(search.fuel, search.zip);
   const fitsGal = useAppSelector((state) => tank && selectForecast(state, tank).fitsNowGal) ?? null;
   const entries = useAppSelector((state) => tank && selectLedger(state, tank).entries);
+  const isOnlyTank = useAppSelector(({ log }) => log.tanks.length === 1);
   const [isPulled, setPulled] = useState(false);
 
   const room: Room | undefined = tank && {
-    tankName: tank.name,
+    tankName: isOnlyTank ? null : tank.name,
     gallons: Math.floor((fitsGal ?? tank.capacityGal * tank.usableFraction) + 1e-6),
     isEstimate: fitsGal !== null,
   };

@@ -56,7 +56,7 @@ export function PriceHero({ offer, order }: { offer: Offer; order: Order }): Rea
           <Pill key={fuel} label={FUEL_NAMES[fuel]} tone="accent" />
         ))}
       </Inline>
-      {seller.cod && <Text variant="small">COD means cash on delivery: you pay on the day.</Text>}
+      {seller.cod && <Text variant="small">COD means cash on delivery.</Text>}
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 
 import { toast, toastProblem } from '@/components/ui/toast';
-import { isQuoteOf } from '@/features/dealers/dealer-changes';
+import { isQuoteOf, putQuote } from '@/features/dealers/dealer-changes';
 import { gallonsRule, typedPrice } from '@/features/deliveries/delivery-form';
 import { useFuelTank } from '@/features/find-fuel/use-fuel-tank';
 import { newId } from '@/platform/ids';
@@ -77,7 +77,7 @@ export function useSupplierScreen(seller: Seller, link: SupplierLink) {
   };
 
   const removeQuote = (quote: Quote) => {
-    const undo = () => save(put('quotes', quote)).catch(toastProblem);
+    const undo = () => save(putQuote(quote)).catch(toastProblem);
     save(drop('quotes', quote.id)).then(
       () => toast('Quote removed', { label: 'Undo', onPress: undo }),
       toastProblem,
