@@ -2,11 +2,11 @@ import { PRICE_DECIMALS } from '@contract/prices';
 import BigNumber from 'bignumber.js';
 import type { Zone } from 'luxon';
 
-import { instantOn, localDay } from '@/lib/local-time';
+import { localDay } from '@/lib/local-time';
 import { totalCents } from '@/lib/money';
 
 import type { Delivery } from './records';
-import { seasonDays, seasonOf, type Season } from './seasons';
+import { seasonOf, seasonRange, type Season } from './seasons';
 
 /** Prices are dollars as exact decimal text, and null where no delivery has one. */
 export type CostTotals = {
@@ -196,7 +196,7 @@ export function costsOf(deliveries: readonly Delivery[], zone: Zone): Costs {
     const { id, date } = delivery;
     if (!book || date >= book.ends) {
       const season = seasonOf(localDay(date, zone));
-      const ends = instantOn(seasonDays(season).last + 1, 0, zone);
+      const ends = seasonRange(season, zone).to;
       books.push((book = { season, ends, suppliers: new Map(), prices: [] }));
     }
     const facts = factsOf(delivery);
@@ -226,3 +226,7 @@ export function priceChanges({ allTime }: Costs): Map<string, string> {
   for (const { id, change } of allTime.prices) if (change !== null) changes.set(id, change);
   return changes;
 }
+
+/** One season's costs, or those of all time for null. Undefined for a season with no delivery. */
+export const costsIn = (costs: Costs, season: Season | null): CostSummary | undefined =>
+  season === null ? costs.allTime : costs.seasons.find((each) => each.season === season);

@@ -6,7 +6,8 @@ import { burnAt, trailBefore, type Burn } from './burn';
 import { degreeDays } from './degree-days';
 import { countBefore, deliveredBy, isKnown, type Ledger, type Span } from './ledger';
 import { firstPassing } from './search';
-import { usedDuring, type TimeRange } from './usage-totals';
+import type { TimeRange } from './seasons';
+import { usedDuring } from './usage-totals';
 import { fitUsage } from './usage-model';
 import type { Weather } from './weather-cache';
 
@@ -25,7 +26,11 @@ export type DeliveryMarker = { id: string; at: number; gallons: number; levelGal
 export type LevelSeries = { points: LevelPoint[]; markers: DeliveryMarker[] };
 
 /** Splits a range into equal stretches of time and keeps each one's lowest and highest item. */
-function thin<Item extends { at: number; gallons: number }>(items: Item[], most: number): Item[] {
+export function thin<Item extends { at: number }>(
+  items: Item[],
+  most: number,
+  heightOf: (item: Item) => number,
+): Item[] {
   if (items.length <= most) return items;
   const first = items[0]!;
   const last = items[items.length - 1]!;
@@ -37,8 +42,8 @@ function thin<Item extends { at: number; gallons: number }>(items: Item[], most:
     let low = i;
     let high = i;
     for (; i < items.length - 1 && items[i]!.at <= end; i++) {
-      if (items[i]!.gallons < items[low]!.gallons) low = i;
-      if (items[i]!.gallons > items[high]!.gallons) high = i;
+      if (heightOf(items[i]!) < heightOf(items[low]!)) low = i;
+      if (heightOf(items[i]!) > heightOf(items[high]!)) high = i;
     }
     if (low === i) continue;
     kept.push(items[Math.min(low, high)]!);
@@ -116,5 +121,6 @@ export function levelSeries(
   estimateUntil(to);
   if (since < to || points.length === 0) add(to, levelAt(to));
 
-  return { points: thin(points, maxPoints), markers: thin(markers, maxPoints) };
+  const height = ({ gallons }: { gallons: number }) => gallons;
+  return { points: thin(points, maxPoints, height), markers: thin(markers, maxPoints, height) };
 }

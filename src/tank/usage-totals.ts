@@ -4,11 +4,9 @@ import { burnAt, type Burn } from './burn';
 import { degreeDays } from './degree-days';
 import type { Ledger, Span } from './ledger';
 import { firstPassing } from './search';
+import { seasonRange, type Season, type TimeRange } from './seasons';
 import { fitUsage } from './usage-model';
 import type { Weather } from './weather-cache';
-
-/** Instants from `from` up to but not including `to`. Either may be infinite. */
-export type TimeRange = { from: number; to: number };
 
 /** Measured use. `hdd` and `days` cover the same time as `gallons`, so their ratios are fair. */
 export type Usage = {
@@ -71,4 +69,46 @@ export function usageOver(
     usage.typicalWeatherDays += weather.countSources(Math.round(from), Math.round(to) - 1).normal;
   }
   return usage;
+}
+
+/** With fewer degree days than this, hot water and cooking swamp the heating. */
+const LEAST_HDD = 500;
+
+export type SeasonUse = {
+  galPerHdd: number;
+  /** Against the season before: −0.1 is a tenth less. Null if that one was not measured. */
+  change: number | null;
+  /** The season is measured only up to a date, so the one before is taken up to that date too. */
+  isPartial: boolean;
+  /** Normals stand in for most days of a season in the comparison. */
+  usesTypicalWeather: boolean;
+};
+
+/** A season's use for each degree day, or null until enough cold weather has been measured. */
+export function seasonUse(
+  ledger: Ledger,
+  known: Weather,
+  moment: Moment,
+  season: Season,
+): SeasonUse | null {
+  const measure = (range: TimeRange) => {
+    const usage = usageOver(ledger, known, moment, range);
+    return usage && usage.hdd >= LEAST_HDD && usage.gallons > 0 ? usage : null;
+  };
+  const range = seasonRange(season, moment.zone);
+  const usage = measure(range);
+  if (!usage) return null;
+
+  const unmeasured = Math.max(0, range.to - (ledger.spans.at(-1)?.to ?? range.to));
+  const { from, to } = seasonRange(season - 1, moment.zone);
+  const before = measure({ from, to: to - unmeasured });
+  const galPerHdd = usage.gallons / usage.hdd;
+  return {
+    galPerHdd,
+    change: before && galPerHdd / (before.gallons / before.hdd) - 1,
+    isPartial: unmeasured > 0,
+    usesTypicalWeather: [usage, before].some(
+      (each) => each && each.typicalWeatherDays > each.days / 2,
+    ),
+  };
 }

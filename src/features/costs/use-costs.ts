@@ -1,0 +1,37 @@
+import { useMemo, useState } from 'react';
+
+import { useAppSelector } from '@/store/hooks';
+import {
+  selectLedger,
+  selectMoment,
+  selectWeather,
+  useActiveTank,
+  useForTank,
+} from '@/store/tank-selectors';
+import type { CostSummary } from '@/tank/costs';
+import type { Season } from '@/tank/seasons';
+import { seasonUse, type SeasonUse } from '@/tank/usage-totals';
+
+import { selectCosts } from './select-costs';
+
+export type SeasonCosts = CostSummary & { season: Season; use: SeasonUse | null };
+
+export function useCosts(openedAt: Season | null) {
+  const tank = useActiveTank();
+  const costs = useForTank(selectCosts, tank);
+  const ledger = useForTank(selectLedger, tank);
+  const weather = useForTank(selectWeather, tank);
+  const moment = useAppSelector(selectMoment);
+  const [wanted, choose] = useState(openedAt);
+
+  const seasons = useMemo(
+    () =>
+      costs.seasons.map((each): SeasonCosts => ({
+        ...each,
+        use: seasonUse(ledger, weather, moment, each.season),
+      })),
+    [costs, ledger, weather, moment],
+  );
+  const chosen = seasons.find(({ season }) => season === wanted);
+  return { tank, moment, seasons, chosen, choose, summary: chosen ?? costs.allTime };
+}

@@ -1,0 +1,156 @@
+import { router } from 'expo-router';
+import { memo, useMemo, useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ListPage } from '@/components/ui/page';
+import { useAsk, type Ask } from '@/components/ui/question';
+import { Segments } from '@/components/ui/segments';
+import { Column, Inline } from '@/components/ui/stacks';
+import { Text } from '@/components/ui/text';
+import { showSpend, unpricedNote } from '@/features/costs/cost-words';
+import { SeasonChips } from '@/features/costs/season-chips';
+import { TankPill } from '@/features/tanks/tank-switcher';
+import { showCents } from '@/lib/money';
+import { showGallons } from '@/lib/wording';
+import { seasonLabel } from '@/tank/seasons';
+
+import { HistoryRow } from './history-rows';
+import { LevelChart } from './level-chart';
+import type { History } from './select-history';
+import { useHistory } from './use-history';
+
+const LISTS = [
+  { value: false, label: 'Entries' },
+  { value: true, label: 'Fuel used' },
+];
+
+async function addEntry(ask: Ask) {
+  const path = await ask({
+    title: 'Add to your log',
+    answers: [
+      { label: 'Add Reading', value: '/readings/new' },
+      { label: 'Add Delivery', value: '/deliveries/new' },
+      { label: 'Import past deliveries', value: '/import' },
+    ],
+  });
+  if (path) router.push(path);
+}
+
+export function HistoryScreen(): ReactElement {
+  return <HistoryList {...useHistory()} />;
+}
+
+const HistoryList = memo(function HistoryList(props: ReturnType<typeof useHistory>) {
+  const { history, chooseSeason } = props;
+  const { seasons, season, entries, hasSpans, spanEndingAt } = history;
+  const ask = useAsk();
+  const [wantsUse, setWantsUse] = useState(false);
+  const showsUse = wantsUse && hasSpans;
+  const rows = useMemo(
+    () => (showsUse ? entries.filter(spanEndingAt) : entries),
+    [showsUse, entries, spanEndingAt],
+  );
+  const add = { label: 'Add an entry', onPress: () => addEntry(ask) };
+
+  return (
+    <ListPage
+      kind="tab"
+      title="History"
+      aside={<TankPill />}
+      add={add}
+      data={rows}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <HistoryRow
+          history={history}
+          entry={item}
+          above={rows[index - 1]}
+          below={rows[index + 1]}
+          showsUse={showsUse}
+        />
+      )}
+    >
+      {seasons.length === 0 ? (
+        <>
+          <EmptyState
+            icon="chart-box-outline"
+            title="No entries yet."
+            text="Read your gauge or add a delivery ticket, and it shows up here."
+            action={{ ...add, label: 'Add your first entry' }}
+          />
+          <Button
+            look="plain"
+            label="Import from a CSV file"
+            onPress={() => router.push('/import')}
+          />
+        </>
+      ) : (
+        <SeasonChips seasons={seasons} chosen={season} onChoose={chooseSeason} />
+      )}
+      {entries.length > 0 && <Overview history={history} />}
+      {entries.length === 0 && season !== null && (
+        <EmptyState
+          icon="calendar-blank-outline"
+          title={`Nothing in ${seasonLabel(season)}.`}
+          text="A season runs from July to June."
+          action={{ label: 'Show all seasons', onPress: () => chooseSeason(null) }}
+        />
+      )}
+      {hasSpans && (
+        <Segments label="List" options={LISTS} value={showsUse} onChange={setWantsUse} />
+      )}
+      {showsUse && (
+        <Text variant="small">
+          Switch off a stretch with guests, a generator or a lost ticket to keep it out of the
+          forecast.
+        </Text>
+      )}
+    </ListPage>
+  );
+});
+
+function Overview({ history }: { history: History }) {
+  const { usage, costs, season } = history;
+  const note = costs && unpricedNote(costs);
+  const totals = {
+    Used: usage ? showGallons(usage.gallons) : 'Not known',
+    Delivered: showGallons(costs?.gallons ?? 0),
+    Spent: costs ? showSpend(costs) : showCents(0),
+  };
+  return (
+    <>
+      <Card>
+        <LevelChart history={history} />
+        <Inline spread wrap>
+          {Object.entries(totals).map(([label, value]) => (
+            <Column key={label} accessible gap="none">
+              <Text variant="label">{label}</Text>
+              <Text variant="section">{value}</Text>
+            </Column>
+          ))}
+        </Inline>
+        {note && <Text variant="small">{note}</Text>}
+      </Card>
+      <Inline wrap>
+        <Button
+          grow
+          look="tinted"
+          icon="cash-multiple"
+          label="Costs"
+          onPress={() =>
+            router.push({ pathname: '/costs', params: season === null ? {} : { season } })
+          }
+        />
+        <Button
+          grow
+          look="tinted"
+          icon="file-import-outline"
+          label="Import"
+          onPress={() => router.push('/import')}
+        />
+      </Inline>
+    </>
+  );
+}

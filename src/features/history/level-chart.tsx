@@ -1,0 +1,67 @@
+import { MS_PER_DAY } from '@contract/days';
+import type { ReactElement } from 'react';
+
+import { dayTicks, PERCENT_TICKS } from '@/components/chart/axes';
+import { LineChart } from '@/components/chart/line-chart';
+import { Text } from '@/components/ui/text';
+import { showDeliveries } from '@/features/costs/cost-words';
+import { dayPosition, localDay } from '@/lib/local-time';
+import { showDate, showGallons, showPercent } from '@/lib/wording';
+import type { LevelPoint } from '@/tank/level-series';
+
+import type { History } from './select-history';
+
+export function LevelChart({ history }: { history: History }): ReactElement {
+  const { tank, moment, levels, costs } = history;
+  const [first, last] = [levels.points[0], levels.points.at(-1)];
+  if (!first || !last) {
+    return <Text variant="small">The chart starts with your first reading or fill.</Text>;
+  }
+
+  // Days at one offset from UTC: an hour is far below a pixel, and a zone look-up is slow.
+  const start = dayPosition(first.at, moment.zone);
+  const dayOf = (at: number) => start + (at - first.at) / MS_PER_DAY;
+  const place = (at: number, gallons: number) => ({
+    x: dayOf(at),
+    y: (100 * gallons) / tank.capacityGal,
+  });
+  const points = levels.points.map((point) => ({ ...point, ...place(point.at, point.gallons) }));
+  const markers = levels.markers.flatMap(({ at, levelGal }) =>
+    levelGal === null || at < first.at ? [] : place(at, levelGal),
+  );
+  // A log of one day still needs an axis with some length.
+  const to = dayOf(last.at);
+  const from = Math.min(start, to - 1);
+
+  const describe = ({ at, gallons, kind, entryId }: LevelPoint) => {
+    const level = `${showPercent(gallons, tank.capacityGal)} (${showGallons(gallons)})`;
+    const delivered = levels.markers.find(({ id }) => id === entryId)?.gallons;
+    const words = {
+      reading: `read ${level}`,
+      estimate: `about ${level}`,
+      delivery: `${level} after ${delivered ? showGallons(delivered, 1) : 'a delivery'}`,
+    };
+    return `${showDate(at, moment)}: ${words[kind]}`;
+  };
+
+  return (
+    <LineChart
+      height={150}
+      summary={`Tank level, with ${showDeliveries(costs?.count ?? 0)}. ${describe(first)}. ${describe(last)}.`}
+      xTicks={dayTicks(from, to, localDay(moment.now, moment.zone))}
+      yTicks={PERCENT_TICKS}
+      series={[
+        { name: 'Level', look: 'area', tone: 'accent', points },
+        { look: 'dots', tone: 'accent', points: to - start < 1 ? points : [] },
+        { name: 'Delivery', look: 'dots', tone: 'good', points: markers },
+        {
+          name: `Alert at ${tank.alertPct}%`,
+          look: 'dashed',
+          tone: 'warning',
+          points: [from, to].map((x) => ({ x, y: tank.alertPct })),
+        },
+      ]}
+      readout={{ points, describe }}
+    />
+  );
+}

@@ -1,0 +1,131 @@
+import { useState, type ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Chip, ChipStrip } from '@/components/ui/chip';
+import { Page } from '@/components/ui/page';
+import { Row } from '@/components/ui/row';
+import { RowGroup } from '@/components/ui/row-group';
+import { Text } from '@/components/ui/text';
+import { useEntryTank } from '@/features/entries/use-entry-tank';
+import type { Tank } from '@/tank/records';
+
+import type { FillMarks } from './import-change';
+import { ImportPreview } from './import-preview';
+import { questionChoices } from './import-questions';
+import { LevelStep } from './level-step';
+import { ChoiceStep, ColumnsStep } from './reading-steps';
+import { useImportFile, type FilePicker, type OpenFile } from './use-import-file';
+import { useImportSave } from './use-import-save';
+
+const TITLE = 'Import deliveries';
+
+export function ImportScreen(): ReactElement {
+  const tank = useEntryTank(undefined);
+  const { file, picker } = useImportFile(tank.capacityGal);
+  if (file) return <FileSteps key={file.count} tank={tank} file={file} picker={picker} />;
+  return (
+    <Page
+      title={TITLE}
+      over={tank.name}
+      footer={
+        <>
+          <PickFailure {...picker} />
+          <Button tall label="Choose a CSV file" busy={picker.busy} onPress={picker.pick} />
+        </>
+      }
+    >
+      <Text ink="secondary">
+        Past tickets give you exact costs and a forecast today, with no trip to the gauge.
+      </Text>
+      <RowGroup>
+        <Row
+          icon="table"
+          title="Save your log as CSV"
+          detail="From a spreadsheet, or from your dealer’s website."
+        />
+        <Row
+          icon="calendar-blank-outline"
+          title="A date and gallons are enough"
+          detail="A price or total and a supplier come along if they are there."
+        />
+        <Row
+          icon="check-circle-outline"
+          title="You check it first"
+          detail="The file stays on this device, and no delivery is added twice."
+        />
+      </RowGroup>
+      <Card label="For example">
+        <Text variant="small">
+          {'Date, Gallons, Price\n10/18/2025, 182.4, $3.299\n12/6/2025, 150, $3.499'}
+        </Text>
+      </Card>
+    </Page>
+  );
+}
+
+const PickFailure = ({ failure }: FilePicker) =>
+  failure && <Banner tone="danger" title={failure.title} text={failure.message} />;
+
+function FileSteps({ tank, file, picker }: { tank: Tank; file: OpenFile; picker: FilePicker }) {
+  const { name, moment, result, answers, setAnswers } = file;
+  const [marks, setMarks] = useState<FillMarks>({});
+  const [matchesColumns, setMatchesColumns] = useState(false);
+  const saving = useImportSave(tank, result.status === 'read' ? result : null, marks);
+  const over = tank.name;
+
+  if (matchesColumns)
+    return <ColumnsStep over={over} file={file} onDone={() => setMatchesColumns(false)} />;
+  if (saving.asksLevel) return <LevelStep over={over} saving={saving} />;
+
+  const changes = (
+    <>
+      <PickFailure {...picker} />
+      <ChipStrip wrap label="Change how the file is read">
+        {result.columns.length > 0 && (
+          <Chip label="Match columns" onPress={() => setMatchesColumns(true)} />
+        )}
+        <Chip label="Another file" onPress={picker.pick} />
+        {Object.keys(answers).length > 0 && (
+          <Chip label="Clear my answers" onPress={() => setAnswers({})} />
+        )}
+      </ChipStrip>
+    </>
+  );
+  if (result.status === 'question') {
+    return (
+      <ChoiceStep
+        over={over}
+        {...questionChoices(result.question, result.columns, answers)}
+        onAnswer={setAnswers}
+      >
+        {changes}
+      </ChoiceStep>
+    );
+  }
+  if (result.status === 'refused') {
+    return (
+      <Page title={TITLE} over={over}>
+        <Banner tone="danger" title={`${name} could not be imported`} text={result.problem} />
+        {changes}
+      </Page>
+    );
+  }
+  return (
+    <ImportPreview
+      tank={tank}
+      name={name}
+      log={result}
+      moment={moment}
+      marks={marks}
+      onMarks={(next) => {
+        setMarks(next);
+        saving.setMarked(Object.keys(next).length > 0);
+      }}
+      saving={saving}
+    >
+      {changes}
+    </ImportPreview>
+  );
+}
