@@ -32,6 +32,8 @@ type Props = {
   aside?: ReactNode;
   /** A tab clears the tab bar, a pushed page has a back button, and a lone page has neither. */
   kind?: 'tab' | 'pushed' | 'lone';
+  /** Replaces leaving, on a later step of a page. */
+  onBack?: () => void;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   /** The round button that floats over a tab. */
@@ -97,7 +99,16 @@ function useScrollerProps({ kind, footer, add, refresh }: Props) {
   };
 }
 
-function Frame({ title, over, aside, kind = 'pushed', footer, add, children }: Props) {
+function Frame({
+  title,
+  over,
+  aside,
+  kind = 'pushed',
+  footer,
+  add,
+  onBack = goBack,
+  children,
+}: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const addBottom = useTabBarBottom() + TAB_BAR_HEIGHT + SPACE.md;
@@ -108,7 +119,7 @@ function Frame({ title, over, aside, kind = 'pushed', footer, add, children }: P
       style={[styles.page, { paddingTop: insets.top }]}
     >
       <Inline style={[styles.header, kind === 'pushed' && styles.withBack]} gap="xs">
-        {kind === 'pushed' && <IconButton icon="arrow-left" label="Back" onPress={goBack} />}
+        {kind === 'pushed' && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
         <Column grow gap="none">
           {!!over && (
             <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3}>
