@@ -49,6 +49,10 @@ export class WeatherBatch {
     return earlier === undefined || earlier === tenths ? undefined : earlier / 10;
   }
 
+  isEmpty(): boolean {
+    return this.places.size === 0;
+  }
+
   change(): Change {
     let [count, first, last] = [0, Infinity, -Infinity];
     for (const { series } of this.places.values()) {
@@ -58,9 +62,9 @@ export class WeatherBatch {
       last = Math.max(last, days.at(-1) ?? last);
     }
     const places = new Set([...this.places.values()].map(({ place }) => place)).size;
-    const span = count > 0 ? `, ${dateOfDay(first)} to ${dateOfDay(last)}` : '';
+    const span = `${dateOfDay(first)} to ${dateOfDay(last)}`;
     return {
-      summary: `${counted(count, 'daily mean')} at ${counted(places, 'place')}${span}`,
+      summary: `${counted(count, 'daily mean')} at ${counted(places, 'place')}, ${span}`,
       write: (db) => this.write(db),
     };
   }

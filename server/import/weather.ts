@@ -1,3 +1,4 @@
+import { dateOfDay } from '../../contract/days';
 import { FORECAST_DAYS } from '../../contract/weather';
 import { ZIPS } from '../geography';
 import { zipCell } from './cells';
@@ -49,6 +50,13 @@ async function formatOf(file: string, { report }: Job) {
   return 'by-zip';
 }
 
+function whyEmpty({ span }: WeatherBatch, { report }: Job): string {
+  const details = report.details();
+  if (details.length === 0) return 'No temperatures were found.';
+  const kept = `The server keeps days from ${dateOfDay(span.first)} to ${dateOfDay(span.last)}.`;
+  return ['No day can be used.', ...details, kept].join('\n  ');
+}
+
 /** Each file may be a table by ZIP, GHCN-Daily or an NWS forecast; its content tells which. */
 export async function readWeather(job: Job): Promise<Change> {
   const { report, stationsFile } = job;
@@ -63,5 +71,7 @@ export async function readWeather(job: Job): Promise<Change> {
     else report.stop(file, 'GHCN-Daily rows hold no positions. Add --stations ghcnd-stations.txt.');
   }
   if (ghcn) ghcn.finish();
+  report.stopIfProblems();
+  if (batch.isEmpty()) report.stop(job.files.join(', '), whyEmpty(batch, job));
   return batch.change();
 }

@@ -155,3 +155,20 @@ describe('a table by ZIP', () => {
     expect(await daysAt('12207')).toEqual([]);
   });
 });
+
+describe('an import with no usable day', () => {
+  test.each([
+    [
+      'old rows',
+      weatherCsv('12207,2015-01-14,30,observed'),
+      /No day can be used\.\n.*two years old: 1\n.*keeps days from 2023-01-\d\d to 2025-01/,
+    ],
+    ['blank rows', weatherCsv('12207,2025-01-14,,observed'), /Skipped, blank: 1/],
+    ['unlisted stations', 'USW00099999,20250110,TAVG,10,,,W,\n', /not in the station list: 1/],
+    ['rainfall alone', 'USW00099999,20250110,PRCP,10,,,W,\n', /No temperatures were found/],
+  ])('is refused with the cause: %s', async (_, content, cause) => {
+    await load(weatherCsv('12207,2025-01-14,30,observed'));
+    await expect(load(content)).rejects.toThrow(cause);
+    expect(await daysAt('12207')).toEqual(['14 30 observed']);
+  });
+});
