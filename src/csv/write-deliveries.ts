@@ -3,7 +3,7 @@ import type { Zone } from 'luxon';
 import { byTime, costCents, nameKey } from '@/tank/costs';
 import type { Delivery, Tank } from '@/tank/records';
 
-import { writeCsv, type CsvValue } from './write-csv';
+import type { CsvValue } from './write-csv';
 
 export const TICKET_TOTAL_HEADER = 'Ticket total';
 export const SUPPLIER_ID_HEADER = 'Supplier id';
@@ -52,7 +52,9 @@ export function tankLabels(tanks: readonly Pick<Tank, 'id' | 'name'>[]): Map<str
   return labels;
 }
 
-const dollars = (cents: number | null) => (cents === null ? null : cents / 100);
+/** Cents as a number that a spreadsheet can add up. */
+export const dollars = (cents: number | null): number | null =>
+  cents === null ? null : cents / 100;
 
 /** One row for each delivery, oldest first. */
 export function deliveryRows(
@@ -74,10 +76,3 @@ export function deliveryRows(
     'Level after (gal)': delivery.levelAfterGal,
   }));
 }
-
-/** The deliveries of one or more tanks, in a form that `readDeliveries` takes back whole. */
-export const writeDeliveries = (
-  tanks: readonly Pick<Tank, 'id' | 'name'>[],
-  deliveries: readonly Delivery[],
-  zone: Zone,
-): string => writeCsv(DELIVERY_COLUMNS, deliveryRows(tanks, deliveries, zone));

@@ -23,6 +23,7 @@ const PROBLEMS = {
   },
   'file-too-large': { title: 'File too large', advice: 'Choose a file of 20 MB or less.' },
   'file-unreadable': { title: 'File not read', advice: 'Choose the file again.' },
+  'not-restored': { title: 'Backup not restored', advice: 'Nothing has been changed.' },
   'file-not-shared': { title: 'File not saved', advice: 'Free some space and try again.' },
   'link-not-opened': { title: 'Could not open that', advice: 'Copy it and use it by hand.' },
   'alerts-failed': {

@@ -33,3 +33,15 @@ export const contactSchema = z.object({
   note: noteSchema,
 });
 export type Contact = z.infer<typeof contactSchema>;
+
+export const MAINTENANCE_NAMES: Record<MaintenanceRecord['type'], string> = {
+  tuneup: 'Tune-up',
+  filter: 'Filter',
+  nozzle: 'Nozzle',
+  leak: 'Leak',
+  inspection: 'Inspection',
+  other: 'Other',
+};
+
+/** A contact has a name, a company or both. */
+export const contactTitle = ({ name, company }: Contact): string => name || company;

@@ -8,6 +8,7 @@ import { Page } from '@/components/ui/page';
 import { RowGroup } from '@/components/ui/row-group';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
+import { RestoreRow } from '@/features/backup/backup-rows';
 import { TankFields } from '@/features/tanks/tank-fields';
 import { useNewTankForm } from '@/features/tanks/use-new-tank-form';
 import { useAppSelector } from '@/store/hooks';
@@ -48,6 +49,7 @@ function FirstTank({ wantsImport, onWantsImport }: Props) {
             on={wantsImport}
             onChange={onWantsImport}
           />
+          <RestoreRow />
         </RowGroup>
       </Page>
     </FormProvider>

@@ -1,6 +1,7 @@
 import { AppState as Lifecycle } from 'react-native';
 
 import { reconcileAlerts } from '@/features/alerts/reconcile-alerts';
+import { startShareSender } from '@/features/community/share-sender';
 import { startBackgroundRefresh } from '@/platform/background';
 import { loadStored } from '@/store/log-actions';
 import { refresh } from '@/store/remote';
@@ -44,6 +45,7 @@ export function startUpkeep(store: AppStore): () => void {
       () => void dispatch(refreshWeather()),
     ),
     watch(store, alertInputs, () => void dispatch(reconcileAlerts())),
+    startShareSender(store),
   ];
   void startBackgroundRefresh();
 

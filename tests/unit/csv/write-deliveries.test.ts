@@ -5,10 +5,16 @@ import { IANAZone } from 'luxon';
 import { planImport } from '@/csv/plan-import';
 import { readDeliveries } from '@/csv/read-deliveries';
 import { writeCsv } from '@/csv/write-csv';
-import { DELIVERY_COLUMNS, deliveryRows, writeDeliveries } from '@/csv/write-deliveries';
+import { DELIVERY_COLUMNS, deliveryRows } from '@/csv/write-deliveries';
+import { exportCsv } from '@/features/backup/export-csv';
 import { priceFromTotal, totalCents } from '@/lib/money';
 
+import { everyKind } from '../../support/every-kind';
 import { deliveryOn, logOf, moment, tank, zone } from './sample-log';
+
+/** The app's export, with records of every other kind around the deliveries. */
+const writeDeliveries = (tanks, deliveries, there) =>
+  exportCsv({ ...everyKind(), tanks, deliveries }, there);
 
 test('text stays text in a spreadsheet, and numbers stay numbers', () => {
   const values = ['=1+1\nx', '+15185550100', '@a', ' =1', 'a;=1', '01915', 'Café "A"', -5, null];
@@ -33,7 +39,7 @@ test('text stays text in a spreadsheet, and numbers stay numbers', () => {
 test('tanks in one file are told apart, even under one name', () => {
   const tanks = [
     { ...tank, name: '=Oil' },
-    { id: 'other', name: '=oil' },
+    { ...tank, id: 'other', name: '=oil' },
   ];
   const text = writeDeliveries(
     tanks,

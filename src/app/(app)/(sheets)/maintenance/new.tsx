@@ -1,0 +1,1 @@
+export { MaintenanceSheet as default } from '@/features/service/maintenance-sheet';

@@ -1,0 +1,75 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { ListPage } from '@/components/ui/page';
+import { GroupSlice } from '@/components/ui/row-group';
+import { Segments } from '@/components/ui/segments';
+import { TankPill } from '@/features/tanks/tank-switcher';
+import { contactTitle, type Contact, type MaintenanceRecord } from '@/storage/service-records';
+import { useAppSelector } from '@/store/hooks';
+import type { AppState } from '@/store/store';
+import { useActiveTank } from '@/store/tank-selectors';
+
+import { ContactRow, MaintenanceRow } from './service-rows';
+
+const SECTIONS = {
+  Maintenance: {
+    add: { label: 'Add maintenance', onPress: () => router.push('/maintenance/new') },
+    empty: {
+      icon: 'wrench-outline',
+      title: 'No maintenance yet',
+      text: 'Keep tune-ups, filter changes and repairs here, with what they cost.',
+    },
+    first: 'Add the first record',
+  },
+  Contacts: {
+    add: { label: 'Add contact', onPress: () => router.push('/contacts/new') },
+    empty: {
+      icon: 'account-outline',
+      title: 'No contacts yet',
+      text: 'Save your technician’s number for the night the heat goes out.',
+    },
+    first: 'Add the first contact',
+  },
+} as const;
+type Section = keyof typeof SECTIONS;
+
+const OPTIONS = (Object.keys(SECTIONS) as Section[]).map((value) => ({ value, label: value }));
+
+const selectMaintenance = createSelector(
+  [({ log }: AppState) => log.maintenance, (_state: AppState, tankId: string) => tankId],
+  (all, id) => all.filter(({ tankId }) => tankId === id).sort((a, b) => b.date - a.date),
+);
+
+const selectContacts = createSelector([({ log }: AppState) => log.contacts], (contacts) =>
+  [...contacts].sort((a, b) => contactTitle(a).localeCompare(contactTitle(b))),
+);
+
+export function ServiceScreen(): ReactElement {
+  const [section, setSection] = useState<Section>('Maintenance');
+  const tank = useActiveTank();
+  const items = useAppSelector((state): readonly (MaintenanceRecord | Contact)[] =>
+    section === 'Maintenance' ? selectMaintenance(state, tank.id) : selectContacts(state),
+  );
+  const { add, empty, first } = SECTIONS[section];
+  return (
+    <ListPage
+      kind="tab"
+      title="Service"
+      aside={section === 'Maintenance' && <TankPill />}
+      add={add}
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <GroupSlice first={index === 0} last={index === items.length - 1}>
+          {'tankId' in item ? <MaintenanceRow record={item} /> : <ContactRow contact={item} />}
+        </GroupSlice>
+      )}
+    >
+      <Segments label="Section" options={OPTIONS} value={section} onChange={setSection} />
+      {items.length === 0 && <EmptyState {...empty} action={{ ...add, label: first }} />}
+    </ListPage>
+  );
+}

@@ -1,0 +1,111 @@
+import { z } from 'zod';
+
+import { Problem } from '@/lib/problems';
+import { LIMITS } from '@/tank/limits';
+import { instantSchema } from '@/tank/records';
+
+import { dropOrphans } from './changes';
+import { parseJson } from './key-values';
+import { EMPTY_LOG, USER_RECORDS, type Change, type Log } from './log-format';
+import { refuseOverLimits } from './log-guards';
+import { FORMAT_VERSION, upgrade } from './migrations';
+
+const KIND = 'heating-oil-tank-tracker-backup';
+
+type UserCollection = keyof typeof USER_RECORDS;
+const USER_COLLECTIONS = Object.keys(USER_RECORDS) as UserCollection[];
+
+export type UserRecords = Pick<Log, UserCollection>;
+export type Backup = { madeAt: number; records: UserRecords };
+
+const eachCollection = <T>(valueOf: (name: UserCollection) => T) =>
+  Object.fromEntries(USER_COLLECTIONS.map((name) => [name, valueOf(name)]));
+
+const versionSchema = z.object({ version: z.int().min(1) });
+const bodySchema = z.object({ madeAt: instantSchema, records: z.record(z.string(), z.unknown()) });
+const recordsSchema = z.object(
+  eachCollection((name) => z.array(USER_RECORDS[name])),
+) as z.ZodType as z.ZodType<UserRecords>;
+
+/** The user's records, with no share waiting and no link to a contact that is gone. */
+function portable(records: UserRecords): UserRecords {
+  const contactIds = new Set<string | null>(records.contacts.map(({ id }) => id));
+  return {
+    ...(eachCollection((name) => records[name]) as UserRecords),
+    deliveries: records.deliveries.map((each) =>
+      each.shared === 'queued' ? { ...each, shared: 'no' } : each,
+    ),
+    maintenance: records.maintenance.map((each) =>
+      contactIds.has(each.contactId) ? each : { ...each, contactId: null },
+    ),
+  };
+}
+
+/** Throws a Problem instead of making a file too large to restore. */
+export function writeBackup(log: Log, madeAt: number): string {
+  const text = JSON.stringify({
+    kind: KIND,
+    version: FORMAT_VERSION,
+    madeAt,
+    records: portable(log),
+  });
+  if (new TextEncoder().encode(text).length > LIMITS.fileBytes) {
+    throw new Problem(
+      'file-too-large',
+      'No backup was made: it would be over the 20 MB that can be restored. Shorten long notes or delete old records. The CSV export still works.',
+    );
+  }
+  return text;
+}
+
+const refusal = (reason: string) =>
+  new Problem('not-restored', `${reason} Nothing has been changed.`);
+const damaged = (fault: string) => refusal(`This backup is damaged: ${fault}.`);
+
+function checkLinks(records: UserRecords): void {
+  const idsOf = (name: UserCollection) => new Set(records[name].map(({ id }) => id));
+  const [tankIds, contactIds] = [idsOf('tanks'), idsOf('contacts')];
+  if (tankIds.size === 0) throw damaged('it holds no tank');
+  for (const name of USER_COLLECTIONS) {
+    if (idsOf(name).size < records[name].length) throw damaged(`a record in ${name} is repeated`);
+    if (records[name].some((each) => 'tankId' in each && !tankIds.has(each.tankId))) {
+      throw damaged(`a record in ${name} belongs to a missing tank`);
+    }
+  }
+  if (records.maintenance.some(({ contactId }) => contactId && !contactIds.has(contactId))) {
+    throw damaged('a maintenance record names a missing contact');
+  }
+}
+
+/** Checks a whole file, and throws a Problem that says why it cannot be restored. */
+export function readBackup(text: string): Backup {
+  const file = parseJson(text);
+  if (file === undefined && text.slice(0, 200).includes(KIND)) {
+    throw damaged('it is cut short or garbled');
+  }
+  if (!z.object({ kind: z.literal(KIND) }).safeParse(file).success) {
+    throw refusal(
+      'This is not a Tank Tracker backup. Choose the .json file made by “Save a backup”.',
+    );
+  }
+  const version = versionSchema.safeParse(file).data?.version;
+  if (version && version > FORMAT_VERSION) throw new Problem('data-newer');
+  const body = bodySchema.safeParse(file).data;
+  if (!version || !body) throw damaged('its version, date or records are missing');
+
+  const { data: records, error } = recordsSchema.safeParse(upgrade(body.records, version));
+  if (!records) throw damaged(`its ${String(error.issues[0]?.path[0])} cannot be read`);
+  checkLinks(records);
+  try {
+    refuseOverLimits({ ...EMPTY_LOG, ...records }, EMPTY_LOG);
+  } catch {
+    throw refusal('This backup holds more tanks or entries than the app can keep.');
+  }
+  return { madeAt: body.madeAt, records: portable(records) };
+}
+
+/** Replaces all the user's records. Settings belong to the device, so they stay. */
+export const restoreBackup =
+  ({ records }: Backup): Change =>
+  (log) =>
+    dropOrphans({ ...log, ...records });
