@@ -18,6 +18,8 @@ import {
 } from '@/tank/alert-plan';
 import type { Tank } from '@/tank/records';
 
+const SCHEDULED_TIMES = ['warningAt', 'thresholdAt', 'orderByAt', 'nearlyEmptyAt'] as const;
+
 const inTurn = oneAtATime();
 
 const memoryOf = ({ log }: AppState, tankId: string) =>
@@ -25,10 +27,8 @@ const memoryOf = ({ log }: AppState, tankId: string) =>
 
 /** The plan takes a remembered time that has passed for an alert that the user has had. */
 function forget(memory: AlertMemory, isUnseen: (at: number) => boolean): AlertMemory {
-  const kept = (at: number | null) => (at !== null && isUnseen(at) ? null : at);
-  const [warningAt, thresholdAt] = [kept(memory.warningAt), kept(memory.thresholdAt)];
-  const isSame = warningAt === memory.warningAt && thresholdAt === memory.thresholdAt;
-  return isSame ? memory : { ...memory, warningAt, thresholdAt };
+  const unseen = SCHEDULED_TIMES.filter((key) => memory[key] !== null && isUnseen(memory[key]));
+  return unseen.reduce((kept, key) => ({ ...kept, [key]: null }), memory);
 }
 
 function planFor(state: AppState, tank: Tank, pending: PendingAlert[]): AlertPlan {
