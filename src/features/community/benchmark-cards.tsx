@@ -50,11 +50,12 @@ export function TrendCard({ weeks, today, isSample }: Benchmarks): ReactElement 
   );
 }
 
-function standing(cents: number, { median, p25, p75 }: Week): string {
+function standing(cents: number, { median, p25, p75, sample }: Week): string {
   const gap = `${showCents(Math.abs(cents - median))} ${cents < median ? 'below' : 'above'}`;
   const place =
     cents < p25 ? 'cheapest quarter' : cents > p75 ? 'most expensive quarter' : 'middle half';
-  return `${cents === median ? 'Equal to' : gap} the median, in the ${place} of prices`;
+  const figure = sample ? 'sample median' : 'median';
+  return `${cents === median ? 'Equal to' : gap} the ${figure}, in the ${place} of prices`;
 }
 
 /** The last price against its own week, since prices move. Failing that, against the latest. */
