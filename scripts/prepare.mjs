@@ -2,8 +2,10 @@
 // build then. It also runs after an install in a checkout, where nothing needs building yet.
 import { execSync } from 'node:child_process';
 
-const { npm_command: command, INIT_CWD: startedIn = '' } = process.env;
-const isCheckoutInstall =
-  ['ci', 'install'].includes(command) && startedIn.startsWith(process.cwd());
+const { npm_command: command, npm_config_local_prefix: project } = process.env;
+const isCheckoutInstall = command !== 'pack' && project === process.cwd();
 
-if (!isCheckoutInstall) execSync('npm run -s build', { stdio: ['ignore', 2, 2] });
+// The outer command's options arrive as variables, and must not steer the build's own install.
+const env = { ...process.env, npm_config_global: 'false', npm_config_dry_run: 'false' };
+
+if (!isCheckoutInstall) execSync('npm run -s build', { env, stdio: ['ignore', 2, 2] });
