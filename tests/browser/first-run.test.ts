@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { drive, openPhone, withBrowser } from '../support/browser';
-import { aReading, instant } from '../support/records';
+import { aDelivery, aReading, instant } from '../support/records';
 
 const now = instant('2027-01-15');
 const rig = withBrowser({ clock: () => now });
@@ -101,4 +101,18 @@ test('a blocked reading saves after its missing delivery is added over it', asyn
   await phone.sees('240 of 275 gal');
   await phone.page.waitForURL(`${rig.server.url}/`);
   expect(phone.complaints).toEqual([]);
+});
+
+test('an alert raised by a deletion leaves its Undo in reach', async () => {
+  const seed = {
+    readings: [aReading('2027-01-14', 50), aReading('2027-01-05', 90)],
+    deliveries: [aDelivery(now - 1000, 150)],
+  };
+  const phone = await openPhone(rig.browser, rig.server.url, { now, seed });
+  await phone.tap(/150 gal delivered/);
+  await phone.tap('Delete delivery');
+  await phone.sees('Basement tank is low');
+  await phone.tap('Undo');
+  await phone.sees('150 gal delivered');
+  expect((await phone.stored()).deliveries).toHaveLength(1);
 });

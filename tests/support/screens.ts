@@ -17,7 +17,7 @@ export const screenPaths = (seed: LogSeed, supplierId: string) => ({
   supplier: `/suppliers/${supplierId}`,
   directory: '/directory',
   dealer: '/dealers/dealer-1',
-  quote: '/quotes/new?supplierId=dealer-1&fuel=oil',
+  quote: '/quotes/new?supplierId=dealer-1&name=Corner+Fuel&fuel=oil',
   community: '/community',
   service: '/service',
   maintenance: '/maintenance/work-1',
@@ -34,7 +34,7 @@ export const enlargeText = (page: Page, factor: number) =>
       .filter((text) => getComputedStyle(text).fontFamily.includes('Inter'))
       .map((text) => [text, parseFloat(getComputedStyle(text).fontSize), parseFloat(getComputedStyle(text).lineHeight)]);
     for (const [text, size, line] of texts) {
-      const isCapped = size > 30 || text.closest('[role=tab]');
+      const isCapped = size > 30 || (size > 20 && text.matches('input')) || text.closest('[role=tab]');
       const by = isCapped ? 1 : size > 20 ? Math.min(1.3, ${factor}) : ${factor};
       text.style.fontSize = size * by + 'px';
       text.style.lineHeight = line * by + 'px';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/theme/metrics';
 import { TYPE } from '@/theme/type-scale';
@@ -42,6 +42,9 @@ export function Field(props: FieldProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
+  // A long figure is set smaller, so that it stays whole in half of a narrow screen.
+  const roomyLength = useWindowDimensions().width < 360 ? 4 : 6;
+  const isTight = large && grow && (input.value?.length ?? 0) > roomyLength;
   const unit = (text?: string) =>
     !!text && (
       <Text aria-hidden variant="strong" ink="secondary" maxFontSizeMultiplier={1.3}>
@@ -56,14 +59,19 @@ export function Field(props: FieldProps): ReactElement {
           aria-label={label}
           aria-invalid={!!error}
           placeholderTextColor={palette.outline}
-          maxFontSizeMultiplier={large ? 1.2 : 2}
+          maxFontSizeMultiplier={large ? 1 : 2}
           {...input}
           onFocus={() => setFocused(true)}
           onBlur={(event) => {
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, large && styles.large, input.multiline && styles.lines]}
+          style={[
+            styles.input,
+            large && styles.large,
+            isTight && styles.tight,
+            input.multiline && styles.lines,
+          ]}
         />
         {unit(suffix)}
       </View>
@@ -96,5 +104,6 @@ const useStyles = themedStyles((palette) => ({
     outlineWidth: 0,
   },
   large: { minHeight: 64, fontFamily: TYPE.figure.fontFamily, fontSize: 30, letterSpacing: -0.5 },
+  tight: { fontSize: 21 },
   lines: { minHeight: 96, paddingVertical: SPACE.ms, textAlignVertical: 'top' },
 }));

@@ -19,7 +19,7 @@ export function Text({ variant = 'body', ink, center, style, ...rest }: Props): 
     <NativeText
       maxFontSizeMultiplier={LARGE.includes(variant) ? 1.3 : 2}
       {...rest}
-      style={[TYPE[variant], { color }, center && { textAlign: 'center' }, style]}
+      style={[TYPE[variant], { color, maxWidth: '100%' }, center && { textAlign: 'center' }, style]}
     />
   );
 }

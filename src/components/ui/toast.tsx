@@ -1,11 +1,7 @@
-import type { ReactElement } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
-import FlashMessage, {
-  hideMessage,
-  showMessage,
-  type MessageOptions,
-} from 'react-native-flash-message';
-import { useReducedMotion } from 'react-native-reanimated';
+import { createRef, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import FlashMessage, { hideMessage, type MessageOptions } from 'react-native-flash-message';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { asProblem, type ProblemCode } from '@/lib/problems';
@@ -19,8 +15,13 @@ import { Text } from './text';
 
 type Message = MessageOptions & { action?: Action };
 
+/** Tank alerts in a browser stand below the toasts, so that neither pushes the other out. */
+const ALERT_PLACE = { top: 64, left: 0, right: 0 };
+
+const toasts = createRef<FlashMessage>();
+
 function show(message: Message) {
-  showMessage(message);
+  toasts.current?.showMessage(message);
   AccessibilityInfo.announceForAccessibility([message.message, message.description].join(' '));
 }
 
@@ -40,18 +41,38 @@ export function toastProblem(error: unknown, otherwise?: ProblemCode): void {
   toastWarning(title, message);
 }
 
+// The library's own animation drops a message that comes while the last one is leaving.
 export function ToastHost(): ReactElement {
-  // The library always asks for the native animation driver, which browsers lack.
-  const animated = !useReducedMotion() && Platform.OS !== 'web';
-  return <FlashMessage position="top" animated={animated} MessageComponent={Toast} />;
+  return (
+    <>
+      <FlashMessage position={ALERT_PLACE} animated={false} MessageComponent={AlertToast} />
+      <FlashMessage
+        ref={toasts}
+        canRegisterAsDefault={false}
+        position="top"
+        animated={false}
+        MessageComponent={OwnToast}
+      />
+    </>
+  );
 }
 
-function Toast({ message: { message, description, type, action } }: { message: Message }) {
+type Shown = { message: Message };
+
+const OwnToast = ({ message }: Shown) => (
+  <Toast {...message} hide={() => toasts.current?.hideMessage()} />
+);
+
+const AlertToast = ({ message: { onPress, ...message } }: Shown) => (
+  <Toast {...message} action={onPress && { label: 'Open', onPress }} hide={hideMessage} />
+);
+
+function Toast({ message, description, type, action, hide }: Message & { hide: () => void }) {
   const styles = useStyles();
   const done = type === 'success';
   return (
     <View style={[styles.place, { paddingTop: useSafeAreaInsets().top + SPACE.sm }]}>
-      <View role="status" style={styles.toast}>
+      <Animated.View role="status" entering={FadeIn.duration(120)} style={styles.toast}>
         <Icon name={done ? 'check-circle' : 'alert'} ink={done ? 'good' : 'warning'} size={22} />
         <Column grow gap="none" style={styles.words}>
           <Text variant="smallStrong">{message}</Text>
@@ -62,13 +83,13 @@ function Toast({ message: { message, description, type, action } }: { message: M
             look="plain"
             label={action.label}
             onPress={() => {
-              hideMessage();
+              hide();
               action.onPress();
             }}
           />
         )}
-        <IconButton icon="close" label="Dismiss" ink="secondary" onPress={hideMessage} />
-      </View>
+        <IconButton icon="close" label="Dismiss" ink="secondary" onPress={hide} />
+      </Animated.View>
     </View>
   );
 }

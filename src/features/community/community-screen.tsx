@@ -26,10 +26,11 @@ export function CommunityScreen(): ReactElement {
   const tank = useActiveTank();
   const isSharing = useAppSelector(({ log }) => log.settings.sharingEnabled);
   return (
-    <Page title="Community" aside={isSharing && <TankPill />}>
+    <Page title="Community">
       <RowGroup>
         <SharingSwitch />
       </RowGroup>
+      {isSharing && <TankPill />}
       {isSharing ? <Figures tank={tank} /> : <Explanation tank={tank} />}
     </Page>
   );
