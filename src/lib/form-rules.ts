@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH } from '@contract/fields';
+import { toE164 } from '@contract/links';
 import { isPriceInRange, PRICE_DECIMALS } from '@contract/prices';
 import type BigNumber from 'bignumber.js';
 import { z } from 'zod';
@@ -62,6 +63,12 @@ export const textRule = (maxLength = MAX_NAME_LENGTH): z.ZodString =>
     .string()
     .trim()
     .max(maxLength, `Use at most ${showNumber(maxLength)} characters.`);
+
+export const phoneRule = ({ required }: { required: boolean }): z.ZodString =>
+  textRule().refine(
+    (text) => (text ? toE164(text) : !required),
+    'Enter a phone number with its area code.',
+  );
 
 const EARLIEST = Date.UTC(1980, 0, 1);
 

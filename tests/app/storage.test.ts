@@ -8,7 +8,9 @@ import { previewRescue, rescueLog } from '@/storage/rescue';
 import { LIMITS } from '@/tank/limits';
 
 import { field, launch, pathname, sees, stored, tap, type, doesNotSee } from '../support/app';
+import { takeComplaints } from '../support/app-edges';
 import { fakeFiles } from '../support/fake-files';
+import { fakeNotifier } from '../support/fake-notifier';
 import { fakeStorage } from '../support/fake-storage';
 import { aDelivery, aReading, aTank, instant } from '../support/records';
 import { storedValues, wholeLog } from '../support/stored-log';
@@ -229,6 +231,15 @@ describe('unreadable data', () => {
     await launch();
     sees('Basement tank');
   });
+});
+
+test('a crash while drawing shows a way back, with the log untouched', async () => {
+  fakeNotifier.failNext('onOpen');
+  await launch({});
+  sees('Something went wrong');
+  expect(takeComplaints().join()).toContain('The system refused onOpen');
+  await tap('Try again');
+  sees('Basement tank');
 });
 
 test('migrations run in order from the stored version', () => {

@@ -1,5 +1,4 @@
 import { FUELS, fuelSchema, type Fuel } from '@contract/fuel';
-import { toE164 } from '@contract/links';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
@@ -32,7 +31,7 @@ const dealerFormSchema = (others: readonly Dealer[], quotedFuel: Fuel) =>
           (name) => others.every((other) => nameKey(other.name) !== nameKey(name)),
           'You already have a dealer of this name.',
         ),
-      phone: textRule().refine((text) => toE164(text), 'Enter a phone number with its area code.'),
+      phone: phoneRule({ required: true }),
       fuels: z.array(fuelSchema).min(1, 'Choose at least one fuel.'),
       price: optionalRule(priceRule),
     })

@@ -1,4 +1,3 @@
-import { toE164 } from '@contract/links';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
@@ -7,7 +6,7 @@ import { FormSheet } from '@/components/form/form-sheet';
 import { useSavingForm } from '@/components/form/use-saving-form';
 import { Missing } from '@/components/ui/missing';
 import { toast } from '@/components/ui/toast';
-import { textRule } from '@/lib/form-rules';
+import { phoneRule, textRule } from '@/lib/form-rules';
 import { newId } from '@/platform/ids';
 import { put } from '@/storage/changes';
 import type { Contact } from '@/storage/service-records';
@@ -21,10 +20,7 @@ const formSchema = z
   .object({
     name: textRule(),
     company: textRule(),
-    phone: textRule().refine(
-      (text) => !text || toE164(text),
-      'Enter a phone number with its area code.',
-    ),
+    phone: phoneRule({ required: false }),
     note: textRule(LIMITS.noteLength),
   })
   .refine(({ name, company }) => name || company, {
