@@ -7,7 +7,7 @@ import { chromium, type Browser, type BrowserContextOptions, type Page } from 'p
 import { logIn, storedValues, type LogSeed } from './stored-log';
 import { startTestServer } from './test-server';
 
-export const WEB_BUILD = path.resolve(process.env.WEB_BUILD ?? 'dist/web');
+const WEB_BUILD = path.resolve(process.env.WEB_BUILD ?? 'dist/web');
 
 export const launchChromium = () =>
   chromium.launch({

@@ -11,7 +11,7 @@ import { Missing } from '@/components/ui/missing';
 import { RowGroup } from '@/components/ui/row-group';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { toast } from '@/components/ui/toast';
-import { optionalRule, priceRule, textRule } from '@/lib/form-rules';
+import { phoneRule, optionalRule, priceRule, textRule } from '@/lib/form-rules';
 import { FUEL_NAMES } from '@/lib/wording';
 import { newId } from '@/platform/ids';
 import { put, together } from '@/storage/changes';
