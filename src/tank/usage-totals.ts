@@ -78,7 +78,7 @@ export type SeasonUse = {
   galPerHdd: number;
   /** Against the season before: −0.1 is a tenth less. Null if that one was not measured. */
   change: number | null;
-  /** The season is measured only up to a date, so the one before is taken up to that date too. */
+  /** The log covers only part of the two seasons, so `change` compares the dates that they share. */
   isPartial: boolean;
   /** Normals stand in for most days of a season in the comparison. */
   usesTypicalWeather: boolean;
@@ -99,14 +99,17 @@ export function seasonUse(
   const usage = measure(range);
   if (!usage) return null;
 
-  const unmeasured = Math.max(0, range.to - (ledger.spans.at(-1)?.to ?? range.to));
-  const { from, to } = seasonRange(season - 1, moment.zone);
-  const before = measure({ from, to: to - unmeasured });
-  const galPerHdd = usage.gallons / usage.hdd;
+  const earlier = seasonRange(season - 1, moment.zone);
+  const lateStart = Math.max(0, ledger.spans[0]!.from - earlier.from);
+  const earlyEnd = Math.max(0, range.to - ledger.spans.at(-1)!.to);
+  const [after, before] = [range, earlier].map(({ from, to }) =>
+    measure({ from: from + lateStart, to: to - earlyEnd }),
+  );
+  const rate = ({ gallons, hdd }: Usage) => gallons / hdd;
   return {
-    galPerHdd,
-    change: before && galPerHdd / (before.gallons / before.hdd) - 1,
-    isPartial: unmeasured > 0,
+    galPerHdd: rate(usage),
+    change: after && before ? rate(after) / rate(before) - 1 : null,
+    isPartial: lateStart + earlyEnd > 0,
     usesTypicalWeather: [usage, before].some(
       (each) => each && each.typicalWeatherDays > each.days / 2,
     ),

@@ -27,7 +27,7 @@ export const showUseRate = ({ galPerHdd }: SeasonUse): string =>
 /** "8% less than 2025–26" */
 export function showUseChange({ change, isPartial }: SeasonUse, season: Season): string | null {
   if (change === null) return null;
-  const before = `${seasonLabel(season - 1)}${isPartial ? ' by this point' : ''}`;
+  const before = `${isPartial ? 'in the same months of ' : ''}${seasonLabel(season - 1)}`;
   const percent = Math.round(100 * Math.abs(change));
   if (percent === 0) return `Same as ${before}`;
   return `${percent}% ${change < 0 ? 'less' : 'more'} than ${before}`;

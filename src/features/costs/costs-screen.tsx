@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListPage, Page } from '@/components/ui/page';
-import { Pill } from '@/components/ui/pill';
 import { Row, type RowProps } from '@/components/ui/row';
 import { GroupHeading, GroupSlice, RowGroup } from '@/components/ui/row-group';
 import { Column } from '@/components/ui/stacks';
@@ -72,7 +71,7 @@ export function CostsScreen({ season }: { season: Season | null }): ReactElement
               key={each.season}
               title={seasonLabel(each.season)}
               {...totalsRow(each)}
-              footer={each.use?.change != null && <UsePill {...each} />}
+              footer={<SeasonNote {...each} />}
               chevron
               onPress={() => choose(each.season)}
             />
@@ -116,10 +115,14 @@ function Summary({ label, totals }: { label: string; totals: CostTotals }) {
   );
 }
 
-function UsePill({ use, season }: SeasonCosts) {
-  const words = use && showUseChange(use, season);
-  if (!words) return null;
-  return <Pill label={`Use for the weather: ${words}`} />;
+function SeasonNote({ use, season, lowestPrice, highestPrice }: SeasonCosts) {
+  const prices = [lowestPrice, highestPrice].flatMap((price) => (price ? showPrice(price) : []));
+  const change = use && showUseChange(use, season);
+  const lines = [
+    prices[0] !== prices[1] && `Paid ${prices.join(' to ')}`,
+    change && `Use per degree day: ${change}`,
+  ];
+  return <Text variant="small">{lines.filter(Boolean).join('\n')}</Text>;
 }
 
 function UseCard({ use, season }: SeasonCosts) {

@@ -5,6 +5,7 @@ import { Pill } from '@/components/ui/pill';
 import { Row } from '@/components/ui/row';
 import { GroupHeading, GroupSlice } from '@/components/ui/row-group';
 import { SwitchRow } from '@/components/ui/switch-row';
+import { Text } from '@/components/ui/text';
 import { EntryRow } from '@/features/entries/entry-row';
 import { useLeaveOut } from '@/features/entries/use-leave-out';
 import { LEFT_OUT_REASONS, showStretch } from '@/features/forecast/forecast-words';
@@ -49,11 +50,11 @@ function MarkedEntry({ history, entry }: RowProps) {
   const marks = [
     change !== undefined && <PriceChange key="price" change={change} />,
     reason && (
-      <Pill
+      <Text
         key="span"
-        tone="warning"
-        label={`Use since ${showDate(span.from, moment)} is not in the forecast. ${LEFT_OUT_REASONS[reason]}.`}
-      />
+        variant="small"
+        ink="warning"
+      >{`${LEFT_OUT_REASONS[reason]}. The forecast skips the use since ${showDate(span.from, moment)}.`}</Text>
     ),
   ].filter(Boolean);
   return <EntryRow entry={entry} tank={tank} moment={moment} footer={marks.length > 0 && marks} />;

@@ -35,6 +35,7 @@ export function LevelStep({ over, saving }: { over: string; saving: ImportSave }
       <Page
         title="Today’s level"
         over={over}
+        onBack={backToPreview}
         footer={
           <>
             <SaveBar saver={{ ...saver, submit }} saveLabel="Import with this level" />
@@ -76,7 +77,6 @@ export function LevelStep({ over, saving }: { over: string; saving: ImportSave }
             />
           )}
         </Card>
-        <Button look="plain" label="Back to the deliveries" onPress={backToPreview} />
       </Page>
     </FormProvider>
   );

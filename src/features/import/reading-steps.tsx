@@ -14,7 +14,8 @@ type ChoiceProps = Choices & {
   over: string;
   onAnswer: (answers: ReadOptions) => void;
   /** The ways out, under the choices. */
-  children: ReactNode;
+  children?: ReactNode;
+  onBack?: () => void;
 };
 
 export function ChoiceStep({
@@ -23,12 +24,14 @@ export function ChoiceStep({
   text,
   choices,
   onAnswer,
+  onBack,
   children,
 }: ChoiceProps): ReactElement {
   return (
     <ListPage
       title="Import deliveries"
       over={over}
+      onBack={onBack}
       data={choices}
       keyExtractor={(_, index) => String(index)}
       renderItem={({ item, index }) => (
@@ -65,13 +68,17 @@ export function ColumnsStep({ over, file, onDone }: ColumnsProps): ReactElement 
           file.setAnswers(answers);
           setChanging(null);
         }}
-      >
-        <Button look="plain" label="Leave as it is" onPress={() => setChanging(null)} />
-      </ChoiceStep>
+        onBack={() => setChanging(null)}
+      />
     );
   }
   return (
-    <Page title="Match columns" over={over} footer={<Button tall label="Done" onPress={onDone} />}>
+    <Page
+      title="Match columns"
+      onBack={onDone}
+      over={over}
+      footer={<Button tall label="Done" onPress={onDone} />}
+    >
       <Text ink="secondary">
         Tap a line to take it from another column. Only the date and gallons are needed.
       </Text>
