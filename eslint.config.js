@@ -81,5 +81,7 @@ module.exports = defineConfig([
   {
     files: ['*.js', '{bin,scripts,plugins,bench,tests}/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    // Metro inlines variables only in what it bundles.
+    rules: { 'expo/no-env-var-destructuring': 'off' },
   },
 ]);
