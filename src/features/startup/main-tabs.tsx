@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import { TabBar, type TabLook } from '@/components/ui/tab-bar';
 
+import { RestingTab } from './resting-tab';
+
 const TABS: Record<string, TabLook> = {
   index: { label: 'Home', icon: 'home-variant-outline', activeIcon: 'home-variant' },
   history: { label: 'History', icon: 'chart-box-outline', activeIcon: 'chart-box' },
@@ -13,7 +15,8 @@ const TABS: Record<string, TabLook> = {
 export function MainTabs(): ReactElement {
   return (
     <Tabs
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <RestingTab>{children}</RestingTab>}
       tabBar={(props) => <TabBar {...props} tabs={TABS} />}
     />
   );
