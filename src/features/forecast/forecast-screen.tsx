@@ -4,19 +4,16 @@ import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { ListPage } from '@/components/ui/page';
 import { Pill } from '@/components/ui/pill';
-import { Row } from '@/components/ui/row';
 import { GroupHeading, GroupSlice } from '@/components/ui/row-group';
-import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { Tile, Tiles } from '@/components/ui/tile';
-import { useLeaveOut } from '@/features/entries/use-leave-out';
 import { counted, showGallons, showNumber } from '@/lib/wording';
-import { useAppSelector } from '@/store/hooks';
-import { selectForecast, selectMoment, useActiveTank, useForTank } from '@/store/tank-selectors';
+import { selectForecast, useActiveTank, useForTank } from '@/store/tank-selectors';
 import type { Forecast, ForecastSpan } from '@/tank/forecast-types';
 import type { Tank } from '@/tank/records';
 
-import { adviceWords, CONFIDENCE_LOOKS, LEFT_OUT_REASONS, showStretch } from './forecast-words';
+import { adviceWords, CONFIDENCE_LOOKS } from './forecast-words';
+import { SpanRow } from './span-row';
 
 export function ForecastScreen(): ReactElement {
   const tank = useActiveTank();
@@ -30,7 +27,7 @@ export function ForecastScreen(): ReactElement {
       keyExtractor={({ from }, index) => `${from} ${index}`}
       renderItem={({ item, index }) => (
         <GroupSlice first={index === 0} last={index === spans.length - 1}>
-          <SpanRow tankId={tank.id} span={item} />
+          <SpanRow tankId={tank.id} span={item} more={describeEstimate(item)} />
         </GroupSlice>
       )}
     >
@@ -95,18 +92,5 @@ function Method({ tank, forecast }: { tank: Tank; forecast: Forecast }) {
   );
 }
 
-function SpanRow({ tankId, span }: { tankId: string; span: ForecastSpan }) {
-  const moment = useAppSelector(selectMoment);
-  const { leaveOut, putBack } = useLeaveOut(tankId);
-  const { leftOut, gallons, residualGal, hdd } = span;
-  const row = {
-    title: showStretch(span, moment),
-    detail: `${showGallons(gallons)} used, ${showNumber(gallons - residualGal)} estimated · ${counted(Math.round(hdd), 'degree day')}`,
-    footer: leftOut && <Pill tone="warning" label={LEFT_OUT_REASONS[leftOut]} />,
-  };
-  if (leftOut === 'negative') return <Row {...row} detail={`${showGallons(-gallons)} too much`} />;
-  if (leftOut === 'odd') return <Row {...row} />;
-  return (
-    <SwitchRow {...row} on={!leftOut} onChange={(on) => (on ? putBack(span) : leaveOut(span))} />
-  );
-}
+const describeEstimate = ({ gallons, residualGal, hdd }: ForecastSpan) =>
+  `, ${showNumber(gallons - residualGal)} estimated · ${counted(Math.round(hdd), 'degree day')}`;

@@ -2,16 +2,14 @@ import { dateOfDay } from '@contract/days';
 import { memo, type ReactElement } from 'react';
 
 import { Pill } from '@/components/ui/pill';
-import { Row } from '@/components/ui/row';
 import { GroupHeading, GroupSlice } from '@/components/ui/row-group';
-import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { EntryRow } from '@/features/entries/entry-row';
-import { useLeaveOut } from '@/features/entries/use-leave-out';
-import { LEFT_OUT_REASONS, showStretch } from '@/features/forecast/forecast-words';
+import { LEFT_OUT_REASONS } from '@/features/forecast/forecast-words';
+import { SpanRow } from '@/features/forecast/span-row';
 import { localDay } from '@/lib/local-time';
 import { showPriceGap } from '@/lib/money';
-import { showDate, showGallons, showMonth } from '@/lib/wording';
+import { showDate, showMonth } from '@/lib/wording';
 import type { LedgerEntry } from '@/tank/ledger';
 
 import type { History } from './select-history';
@@ -72,19 +70,9 @@ function PriceChange({ change }: { change: string }) {
   );
 }
 
-/** The use up to an entry, with the switch that keeps it in the forecast. */
 function UseRow({ history, entry }: RowProps) {
-  const { leaveOut, putBack } = useLeaveOut(history.tank.id);
   const span = history.spanEndingAt(entry);
   if (!span) return null;
-  const reason = history.whyLeftOut(span);
-  const row = {
-    title: showStretch(span, history.moment),
-    detail: `${showGallons(Math.abs(span.usedGal))} ${span.usedGal < 0 ? 'too much' : 'used'}`,
-    footer: reason && <Pill tone="warning" label={LEFT_OUT_REASONS[reason]} />,
-  };
-  if (reason === 'negative' || reason === 'odd') return <Row {...row} />;
-  return (
-    <SwitchRow {...row} on={!reason} onChange={(on) => (on ? putBack(span) : leaveOut(span))} />
-  );
+  const shown = { ...span, gallons: span.usedGal, leftOut: history.whyLeftOut(span) };
+  return <SpanRow tankId={history.tank.id} span={shown} />;
 }
