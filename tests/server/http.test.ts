@@ -6,7 +6,7 @@ import { MS_PER_DAY } from '@contract/days';
 
 import { createBackend } from '@/api/backend';
 
-import { deviceId, NOW, pricesCsv, SUPPLIERS_CSV } from '../support/server-data';
+import { deviceId, NOW, pricesCsv, SUPPLIERS_CSV, weatherCsv } from '../support/server-data';
 import { startTestServer, type TestServer } from '../support/test-server';
 
 const SHARE = { zip3: '122', fuel: 'oil', price: 349, week: '2025-01-13', supplierId: 'typed' };
@@ -159,4 +159,32 @@ describe('the web build', () => {
       expect(reply.headers.get('cache-control')).not.toContain('immutable');
     },
   );
+});
+
+test('a long reply is gzipped for the clients that accept it, and reads the same', async () => {
+  await start();
+  const rows = Array.from({ length: 700 }, (_, age) => {
+    const date = new Date(NOW - (age + 1) * MS_PER_DAY).toISOString().slice(0, 10);
+    return `12207,${date},${age % 70},observed`;
+  });
+  await server.importText('weather', weatherCsv(...rows));
+  const ask = (accepted: string, more = {}) =>
+    get('/api/weather?zip=12207&days=730', { 'accept-encoding': accepted, ...more });
+
+  const plain = await (await ask('identity')).json();
+  expect(plain).toHaveLength(700);
+  for (const [accepted, encoding] of [
+    ['gzip, deflate, br', 'gzip'],
+    ['br;q=1.0, gzip;q=0.8', 'gzip'],
+    ['gzip;q=0, br', null],
+    ['gzip; q=0.0', null],
+    ['identity', null],
+  ]) {
+    const reply = await ask(accepted);
+    expect(reply.headers.get('content-encoding')).toBe(encoding);
+    expect(reply.headers.get('vary')).toBe('Accept-Encoding');
+    expect(await reply.json()).toEqual(plain);
+    const again = await ask(accepted, { 'if-none-match': reply.headers.get('etag') });
+    expect(again.status).toBe(304);
+  }
 });
