@@ -1,10 +1,11 @@
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
-import { Inter_900Black } from '@expo-google-fonts/inter/900Black';
 import type { TextStyle } from 'react-native';
 
-export const FONT_FILES = { Inter_500Medium, Inter_700Bold, Inter_800ExtraBold, Inter_900Black };
+export const FONT_FILES = {
+  Inter_500Medium: require('../../assets/fonts/inter-500.ttf'),
+  Inter_700Bold: require('../../assets/fonts/inter-700.ttf'),
+  Inter_800ExtraBold: require('../../assets/fonts/inter-800.ttf'),
+  Inter_900Black: require('../../assets/fonts/inter-900.ttf'),
+};
 
 const face = (fontFamily: keyof typeof FONT_FILES, fontSize: number, lineHeight: number) => ({
   fontFamily,

@@ -6,12 +6,12 @@ import { tintOf, type Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/use-palette';
 
 import type { Action } from './button';
-import { Icon, type IconName } from './icon';
+import { Icon, type GlyphName } from './icon';
 import { Column, Inline } from './stacks';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-const ICONS: Record<Tone, IconName> = {
+const ICONS: Record<Tone, GlyphName> = {
   accent: 'information-outline',
   secondary: 'information-outline',
   good: 'check-circle-outline',
@@ -21,7 +21,7 @@ const ICONS: Record<Tone, IconName> = {
 
 export type BannerProps = {
   tone?: Tone;
-  icon?: IconName;
+  icon?: GlyphName;
   title?: string;
   text?: string;
   actions?: readonly Action[];

@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/theme/metrics';
 import { themedStyles, usePalette } from '@/theme/use-palette';
 
-import { Icon, type IconName } from './icon';
+import { Icon, type GlyphName } from './icon';
 import { Text, type Ink } from './text';
 import { Touchable } from './touchable';
 
@@ -20,7 +20,7 @@ const INKS = {
 export type ButtonLook = keyof typeof INKS;
 
 /** A labelled thing to do, as banners, empty states and pages take it. */
-export type Action = { label: string; onPress: () => void; icon?: IconName };
+export type Action = { label: string; onPress: () => void; icon?: GlyphName };
 
 type Props = Action & {
   look?: ButtonLook;
@@ -58,7 +58,7 @@ export function Button(props: Props): ReactElement {
   );
 }
 
-type IconButtonProps = { icon: IconName; label: string; onPress: () => void; ink?: Ink };
+type IconButtonProps = { icon: GlyphName; label: string; onPress: () => void; ink?: Ink };
 
 export function IconButton({ icon, label, onPress, ink = 'text' }: IconButtonProps): ReactElement {
   const styles = useStyles();

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/theme/metrics';
 import { themedStyles } from '@/theme/use-palette';
 
-import { Icon, type IconName } from './icon';
+import { Icon, type GlyphName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -13,7 +13,7 @@ type Props = {
   onPress: () => void;
   /** Given for one of several choices; left out for a chip that only does something. */
   selected?: boolean;
-  icon?: IconName;
+  icon?: GlyphName;
   /** Leaves room for a page's title beside it. */
   narrow?: boolean;
   /** What a screen reader says, when the label alone is too little. */

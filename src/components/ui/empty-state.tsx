@@ -6,11 +6,11 @@ import type { Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/use-palette';
 
 import { Button, type Action } from './button';
-import { IconSquare, type IconName } from './icon';
+import { IconSquare, type GlyphName } from './icon';
 import { Column } from './stacks';
 import { Text } from './text';
 
-type Props = { icon: IconName; tone?: Tone; title: string; text: string; action?: Action };
+type Props = { icon: GlyphName; tone?: Tone; title: string; text: string; action?: Action };
 
 export function EmptyState({ icon, tone, title, text, action }: Props): ReactElement {
   return (

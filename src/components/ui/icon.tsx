@@ -1,4 +1,4 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,20 +6,24 @@ import { RADIUS } from '@/theme/metrics';
 import { tintOf, type Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/use-palette';
 
+import glyphs from '../../../assets/fonts/icons.json';
 import type { Ink } from './text';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+/** For another of the Material Community icons, write its name in quotes and `npm run fonts`. */
+export type GlyphName = keyof typeof glyphs;
 
-export const ICON_FONT = MaterialCommunityIcons.font;
+const Glyph = createIconSet(glyphs, 'icons', require('../../../assets/fonts/icons.ttf'));
 
-type Props = { name: IconName; size?: number; ink?: Ink };
+export const ICON_FONT = Glyph.font;
+
+type Props = { name: GlyphName; size?: number; ink?: Ink };
 
 /** Icons are decoration: the control around one carries the words. */
 export function Icon({ name, size = 20, ink = 'secondary' }: Props): ReactElement {
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={usePalette()[ink]} />;
+  return <Glyph aria-hidden name={name} size={size} color={usePalette()[ink]} />;
 }
 
-type SquareProps = { name: IconName; tone?: Tone; size?: number };
+type SquareProps = { name: GlyphName; tone?: Tone; size?: number };
 
 export function IconSquare({ name, tone = 'accent', size = 40 }: SquareProps): ReactElement {
   const backgroundColor = tintOf(usePalette(), tone);

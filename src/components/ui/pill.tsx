@@ -5,10 +5,10 @@ import { RADIUS, SPACE } from '@/theme/metrics';
 import { tintOf, type Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/use-palette';
 
-import { Icon, type IconName } from './icon';
+import { Icon, type GlyphName } from './icon';
 import { Text } from './text';
 
-type Props = { label: string; tone?: Tone; icon?: IconName };
+type Props = { label: string; tone?: Tone; icon?: GlyphName };
 
 /** A small fact, not a control. */
 export function Pill({ label, tone = 'secondary', icon }: Props): ReactElement {

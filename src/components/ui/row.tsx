@@ -6,7 +6,7 @@ import type { Tone } from '@/theme/palette';
 import { EVEN_DIGITS } from '@/theme/type-scale';
 import { themedStyles } from '@/theme/use-palette';
 
-import { Icon, IconSquare, type IconName } from './icon';
+import { Icon, IconSquare, type GlyphName } from './icon';
 import { Column, Inline } from './stacks';
 import { Text, type Ink } from './text';
 import { Touchable } from './touchable';
@@ -14,7 +14,7 @@ import { Touchable } from './touchable';
 export type RowProps = {
   title: string;
   detail?: string;
-  icon?: IconName;
+  icon?: GlyphName;
   tone?: Tone;
   value?: string;
   valueDetail?: string;

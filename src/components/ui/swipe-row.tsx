@@ -8,7 +8,7 @@ import Swipeable, {
 import { tintOf, type Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/use-palette';
 
-import { Icon, type IconName } from './icon';
+import { Icon, type GlyphName } from './icon';
 import { Row, type RowProps } from './row';
 import { Text } from './text';
 
@@ -55,7 +55,7 @@ export function SwipeRow({ onEdit, onDelete, ...row }: Props): ReactElement {
   );
 }
 
-function Panel({ icon, label, tone }: { icon: IconName; label: string; tone: Tone }) {
+function Panel({ icon, label, tone }: { icon: GlyphName; label: string; tone: Tone }) {
   return (
     <View aria-hidden style={[styles.panel, { backgroundColor: tintOf(usePalette(), tone) }]}>
       <Icon name={icon} ink={tone} />

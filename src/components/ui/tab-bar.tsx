@@ -7,11 +7,11 @@ import { COLUMN, RADIUS, SHADOW, SPACE, TAB_BAR_HEIGHT } from '@/theme/metrics';
 import { themedStyles } from '@/theme/use-palette';
 
 import { cardSurface } from './card';
-import { Icon, type IconName } from './icon';
+import { Icon, type GlyphName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-export type TabLook = { label: string; icon: IconName; activeIcon: IconName };
+export type TabLook = { label: string; icon: GlyphName; activeIcon: GlyphName };
 
 /** How far the bar floats above the bottom of the screen. */
 export const useTabBarBottom = (): number => Math.max(useSafeAreaInsets().bottom, SPACE.ms);

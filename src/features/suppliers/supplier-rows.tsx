@@ -4,7 +4,7 @@ import { isPriceCurrent } from '@contract/prices';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/ui/button';
-import { Icon, type IconName } from '@/components/ui/icon';
+import { Icon, type GlyphName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { toast, toastProblem } from '@/components/ui/toast';
@@ -19,7 +19,7 @@ import type { Delivery } from '@/tank/records';
 
 const SHOWN_DELIVERIES = 10;
 
-function CopyRow({ icon, title, text }: { icon: IconName; title: string; text: string }) {
+function CopyRow({ icon, title, text }: { icon: GlyphName; title: string; text: string }) {
   return (
     <Row
       icon={icon}
