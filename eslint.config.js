@@ -49,7 +49,9 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: ['react', 'react-*', '@react-*', 'expo', 'expo-*', '@expo*', 'node:*', 'axios'] },
+        {
+          patterns: ['react', 'react-*', '@react-*', 'expo', 'expo-*', '@expo*', 'node:*', 'axios'],
+        },
       ],
     },
   },

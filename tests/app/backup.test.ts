@@ -123,15 +123,13 @@ test('backup then restore gives back equal records', async () => {
   const tankId = fc.constantFrom('tank-0', 'tank-1');
   const base = everyKind();
   const some = (name, fields, minLength = 0) =>
-    fc
-      .array(fc.record(fields), { minLength, maxLength: 6 })
-      .map((all) =>
-        all.map((each, n) => ({
-          ...base[name][0],
-          ...each,
-          id: `${name === 'tanks' ? 'tank' : name}-${n}`,
-        })),
-      );
+    fc.array(fc.record(fields), { minLength, maxLength: 6 }).map((all) =>
+      all.map((each, n) => ({
+        ...base[name][0],
+        ...each,
+        id: `${name === 'tanks' ? 'tank' : name}-${n}`,
+      })),
+    );
   const anyRecords = fc.record({
     tanks: some(
       'tanks',

@@ -38,17 +38,19 @@ function FirstTank({ wantsImport, onWantsImport }: Props) {
         <Text ink="secondary">
           Know when it will run low, with no sensor and no account. Your log stays on this device.
         </Text>
-        <Card>
-          <TankFields isNew />
-        </Card>
         <RowGroup>
           <SwitchRow
             icon="file-import-outline"
             title="Import past deliveries"
-            detail="From a CSV file, for a forecast on the first day"
+            detail="Next, from a CSV file"
             on={wantsImport}
             onChange={onWantsImport}
           />
+        </RowGroup>
+        <Card>
+          <TankFields isNew />
+        </Card>
+        <RowGroup>
           <RestoreRow />
         </RowGroup>
       </Page>
