@@ -153,6 +153,14 @@ describe('with permission', () => {
     sees('Kerosene · 275 gal');
   });
 
+  test('a tap that starts the app opens that tank, which is still chosen after a restart', async () => {
+    fakeNotifier.tap('cabin:threshold');
+    await launch({ tanks: [aTank(), aTank({ id: 'cabin', name: 'Cabin', fuel: 'kerosene' })] });
+    sees('Kerosene · 275 gal');
+    await restart();
+    sees('Kerosene · 275 gal');
+  });
+
   test('a failure to schedule is shown and can be tried again', async () => {
     edges.backend.hold();
     fakeNotifier.failNext('schedule');
