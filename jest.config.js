@@ -48,6 +48,8 @@ const onPhone = (name) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // Also makes jest use a worker on a machine with two cores.
+  workerIdleMemoryLimit: '2GB',
   projects: [
     inNode('node', ['unit', 'server']),
     onPhone('platform'),
