@@ -35,6 +35,9 @@ export const saveQuietly =
     dispatch(logStored({ log, now: getState().session.clock.now }));
   };
 
+/** Takes in what another tab or the background task has saved. It writes nothing. */
+export const catchUp = (): Thunk<Promise<void>> => saveQuietly((log) => log);
+
 export const chooseTank =
   (tankId: string): Thunk =>
   (dispatch) => {

@@ -4,7 +4,7 @@ import FlashMessage, { hideMessage, type MessageOptions } from 'react-native-fla
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { asProblem, type ProblemCode } from '@/lib/problems';
+import { asProblem } from '@/lib/problems';
 import { COLUMN, RADIUS, SHADOW, SPACE } from '@/theme/metrics';
 import { themedStyles } from '@/theme/use-palette';
 
@@ -36,8 +36,8 @@ export function toastWarning(title: string, text: string): void {
 }
 
 /** Tells the user about a failure: `work().catch(toastProblem)`. */
-export function toastProblem(error: unknown, otherwise?: ProblemCode): void {
-  const { title, message } = asProblem(error, otherwise);
+export function toastProblem(error: unknown): void {
+  const { title, message } = asProblem(error);
   toastWarning(title, message);
 }
 

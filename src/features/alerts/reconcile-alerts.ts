@@ -5,7 +5,7 @@ import { notifier } from '@/platform/notifications';
 import type { PendingAlert } from '@/platform/notifier-types';
 import { put, together } from '@/storage/changes';
 import type { Change } from '@/storage/log-format';
-import { saveQuietly } from '@/store/log-actions';
+import { catchUp, saveQuietly } from '@/store/log-actions';
 import { alertsFailed, alertsSettled, permissionLearned } from '@/store/session-slice';
 import type { AppState, Thunk } from '@/store/store';
 import { selectForecast } from '@/store/tank-selectors';
@@ -69,7 +69,7 @@ const remember =
 const reconcileOnce = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   dispatch(permissionLearned(await notifier.permission()));
   // Another tab or the background task may have given an alert since this store last looked.
-  await dispatch(saveQuietly((log) => log));
+  await dispatch(catchUp());
   const pending = await notifier.pending();
   const state = getState();
   const plans = new Map(state.log.tanks.map((tank) => [tank.id, planFor(state, tank, pending)]));
@@ -81,18 +81,18 @@ const reconcileOnce = (): Thunk<Promise<void>> => async (dispatch, getState) => 
 
   // A tank's memory is stored only once its alerts stand: a repeat is better than a miss.
   const memories: Change[] = [];
-  const failures: unknown[] = [];
+  let hasFailed = false;
   for (const [tankId, plan] of plans) {
     const isOwn = ({ id }: PendingAlert) => tankOfAlert(id) === tankId;
     try {
       await carryOut(plan, wanted.filter(isOwn), pending.filter(isOwn));
       if (plan.memory !== memoryOf(state, tankId)) memories.push(remember(tankId, plan.memory));
-    } catch (error) {
-      failures.push(error);
+    } catch {
+      hasFailed = true;
     }
   }
   await dispatch(saveQuietly(together(...memories)));
-  dispatch(failures.length > 0 ? alertsFailed() : alertsSettled(await notifier.pending()));
+  dispatch(hasFailed ? alertsFailed() : alertsSettled(await notifier.pending()));
 };
 
 /** Brings the phone's alerts into line with the forecasts. Runs never overlap, and never reject. */

@@ -11,7 +11,7 @@ import { files } from '@/platform/files';
 import { writeBackup } from '@/storage/backup-file';
 import { hasSetAside } from '@/storage/rescue';
 import { useAppStore } from '@/store/hooks';
-import { saveQuietly } from '@/store/log-actions';
+import { catchUp } from '@/store/log-actions';
 import { usePalette } from '@/theme/use-palette';
 
 import { exportCsv } from './export-csv';
@@ -55,7 +55,7 @@ export function DataRows(): ReactElement {
   // Another tab may have saved since this store last looked. If storage is failing, what the
   // screens hold is still worth taking away.
   const latestLog = async () => {
-    await store.dispatch(saveQuietly((log) => log)).catch(() => undefined);
+    await store.dispatch(catchUp()).catch(() => undefined);
     return store.getState().log;
   };
   const saveBackup = async () => {

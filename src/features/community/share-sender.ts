@@ -2,7 +2,7 @@ import { AppState as Lifecycle } from 'react-native';
 
 import { CallFailure } from '@/api/call-failure';
 import { backend } from '@/api/client';
-import { saveQuietly } from '@/store/log-actions';
+import { catchUp, saveQuietly } from '@/store/log-actions';
 import { watch, type AppStore } from '@/store/store';
 
 import { queuedIn, settleShare, shareOf } from './share-queue';
@@ -20,7 +20,7 @@ const backoffMs = (failures: number) =>
 
 async function sendOldest({ dispatch, getState }: AppStore, signal: AbortSignal): Promise<void> {
   // Another tab may have turned sharing off since this store last looked.
-  await dispatch(saveQuietly((log) => log));
+  await dispatch(catchUp());
   const { log } = getState();
   const [delivery] = queuedIn(log);
   const { deviceShareId } = log.settings;

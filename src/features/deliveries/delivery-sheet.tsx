@@ -12,6 +12,7 @@ import { Segments } from '@/components/ui/segments';
 import { Column, Inline } from '@/components/ui/stacks';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
+import { zipArea } from '@/features/community/share-queue';
 import { showNumber } from '@/lib/wording';
 import { useOpenedRecord } from '@/store/use-opened-record';
 import type { Delivery } from '@/tank/records';
@@ -140,7 +141,7 @@ function Form({ edited, prefill }: { edited?: Delivery; prefill: DeliveryPrefill
         <Banner
           tone="secondary"
           icon="account-group-outline"
-          text={`The price, week and supplier are shared anonymously for ZIP area ${tank.zip.slice(0, 3)}.`}
+          text={`The price, week and supplier are shared anonymously for ZIP area ${zipArea(tank)}.`}
         />
       )}
     </FormSheet>
